@@ -1,0 +1,1 @@
+INSERT INTO `settings` (`currency`, `staleDays`, `schemaVersion`) VALUES ('$', 30, 1);
