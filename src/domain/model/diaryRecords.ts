@@ -31,11 +31,18 @@ export const toDiaryRecords = (diary: Diary): DiaryRecords => ({
   settings: diary.settings,
 });
 
-export const toDiary = (records: DiaryRecords): Diary => {
-  const itemRecordsByWearId = new Map<string, WearItemRecord[]>();
-  for (const itemRecord of records.wearItems) {
-    appendToGroup(itemRecordsByWearId, itemRecord.wearId, itemRecord);
+export const groupItemRecordsByWearId = (
+  itemRecords: readonly WearItemRecord[],
+): Map<string, WearItemRecord[]> => {
+  const groups = new Map<string, WearItemRecord[]>();
+  for (const itemRecord of itemRecords) {
+    appendToGroup(groups, itemRecord.wearId, itemRecord);
   }
+  return groups;
+};
+
+export const toDiary = (records: DiaryRecords): Diary => {
+  const itemRecordsByWearId = groupItemRecordsByWearId(records.wearItems);
   const wears = records.wears.map((record) => ({
     ...record,
     items: toWearItems(itemRecordsByWearId.get(record.id) ?? []),

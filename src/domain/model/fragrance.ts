@@ -40,7 +40,7 @@ export const STATUS_LABELS: Record<FragranceStatus, string> = {
 /** The directory of photo files, both in the document directory and in a backup. */
 export const PHOTO_DIRECTORY = "photos";
 
-const MAX_NAME_LENGTH = 80;
+export const MAX_NAME_LENGTH = 80;
 const MIN_SIZE_ML = 0.5;
 const MAX_SIZE_ML = 1000;
 const MAX_PRICE = 100_000;
