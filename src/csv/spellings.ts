@@ -1,0 +1,53 @@
+import type { Concentration, FragranceForm, FragranceStatus } from "@/domain/model/fragrance";
+import { FRAGRANCE_COLORS, type FragranceColor } from "@/domain/model/fragranceColor";
+import { toLookupKey } from "@/lib/text";
+
+/** Returns a lookup from spelling to value that ignores case, accents, spacing and punctuation. */
+export const createSpellingLookup = <Value>(
+  entries: readonly (readonly [value: Value, spellings: readonly string[]])[],
+): ((text: string) => Value | undefined) => {
+  const valueByKey = new Map(
+    entries.flatMap(([value, spellings]) => spellings.map((text) => [toLookupKey(text), value])),
+  );
+  return (text) => valueByKey.get(toLookupKey(text));
+};
+
+export const findConcentration = createSpellingLookup<Concentration>([
+  ["edt", ["edt", "eau de toilette", "toilette"]],
+  ["edp", ["edp", "eau de parfum", "eau de perfume"]],
+  ["parfum", ["parfum", "perfume", "pure parfum", "pure perfume"]],
+  ["extrait", ["extrait", "extrait de parfum", "extract"]],
+  ["edc", ["edc", "eau de cologne", "cologne"]],
+  ["other", ["other"]],
+]);
+
+export const findForm = createSpellingLookup<FragranceForm>([
+  ["full_bottle", ["full bottle", "bottle", "full", "full size", "fb", "flacon", "tester"]],
+  ["decant", ["decant", "split", "travel", "travel size", "travel spray", "atomizer"]],
+  ["sample", ["sample", "vial", "official sample"]],
+]);
+
+/** "archived" is an Owned fragrance that is finished or passed on. */
+export const findStatus = createSpellingLookup<FragranceStatus | "archived">([
+  ["owned", ["owned", "own", "have", "i have", "have it", "in collection", "collection", "yes"]],
+  ["to_test", ["to test", "test", "to try", "try", "to sample", "tested", "no"]],
+  ["to_test", ["wishlist", "wish", "want", "i want", "wanted", "to buy", "watch list"]],
+  ["archived", ["archived", "had", "i had", "finished", "used up", "empty", "sold", "swapped"]],
+]);
+
+export const findBoolean = createSpellingLookup<boolean>([
+  [
+    true,
+    ["yes", "y", "true", "1", "x", "*", "✓", "✔", "✅", "★", "⭐", "♥", "❤️", "ja", "oui", "si"],
+  ],
+  [false, ["no", "n", "false", "0", "nein", "non"]],
+]);
+
+export const findColor = createSpellingLookup<FragranceColor>(
+  FRAGRANCE_COLORS.map((color) => [color, [color]]),
+);
+
+const EMPTY_VALUE_PATTERN = /^(?:|[-–—?]+|#?n\.?\/?a\.?|nan|null|none|unknown)$/i;
+
+/** Returns whether `cell` is blank or a marker for a missing value, such as "N/A". */
+export const isEmptyValue = (cell: string): boolean => EMPTY_VALUE_PATTERN.test(cell);
