@@ -20,10 +20,14 @@
   --text-lg--line-height: 22px;
   --text-xl: 18px;
   --text-xl--line-height: 24px;
-  --text-2xl: 24px;
-  --text-2xl--line-height: 30px;
-  --text-3xl: 34px;
-  --text-3xl--line-height: 42px;
+  --text-2xl: 21px;
+  --text-2xl--line-height: 28px;
+  --text-3xl: 24px;
+  --text-3xl--line-height: 30px;
+  --text-4xl: 34px;
+  --text-4xl--line-height: 42px;
+  /* Has no line height, which misaligns the text of a single-line input on iOS. */
+  --text-input: 16px;
 
   --radius-lg: 12px;
   --radius-xl: 14px;

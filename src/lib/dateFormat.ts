@@ -1,6 +1,12 @@
 import { differenceInMonths, format, parseISO } from "date-fns";
 
-import { countDaysBetween, getYear, type LocalDate, MONTHS_PER_YEAR } from "./localDate";
+import {
+  countDaysBetween,
+  getYear,
+  type LocalDate,
+  type LocalMonth,
+  MONTHS_PER_YEAR,
+} from "./localDate";
 import { formatCount } from "./numberFormat";
 
 /** Formats a `LocalDate` or a `LocalMonth` with a date-fns `pattern`, in US English. */
@@ -14,6 +20,10 @@ export const formatShortDate = (date: LocalDate, today: LocalDate): string =>
 /** Returns "Monday, January 4", with the year appended when it differs from the year of `today`. */
 export const formatLongDate = (date: LocalDate, today: LocalDate): string =>
   formatDate(date, getYear(date) === getYear(today) ? "EEEE, MMMM d" : "EEEE, MMMM d, yyyy");
+
+/** Returns "January", with the year appended when it differs from the year of `today`. */
+export const formatMonth = (month: LocalMonth, today: LocalDate): string =>
+  formatDate(month, getYear(month) === getYear(today) ? "MMMM" : "MMMM yyyy");
 
 /** Returns "Today", "45 days ago" or "4 months ago". A `date` after `today` is a short date. */
 export const formatRelativeDate = (date: LocalDate, today: LocalDate): string => {

@@ -35,6 +35,9 @@ export const getMonth = (date: LocalDate): LocalMonth => date.slice(0, 7);
 
 export const getDayNumber = (date: LocalDate): number => Number(date.slice(8));
 
+export const getLaterDate = (left: LocalDate, right: LocalDate): LocalDate =>
+  left > right ? left : right;
+
 export const addLocalDays = (date: LocalDate, dayCount: number): LocalDate =>
   toLocalDate(addDays(parseISO(date), dayCount));
 

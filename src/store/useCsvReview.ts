@@ -64,7 +64,8 @@ const buildDateOrderQuestion = (
 
 /** Holds the user's choices about `table`, and plans its import into the current collection. */
 export const useCsvReview = (table: CsvTable): CsvReview => {
-  const { fragrances } = useDiary();
+  // A snapshot, so that confirming the import does not plan it again while the screen closes.
+  const [fragrances] = useState(useDiary().fragrances);
   const today = useToday();
   const [mapping, setMapping] = useState(() => matchColumns(table));
   const [selectedOrder, setSelectedOrder] = useState<DateOrder | null>(null);

@@ -2,7 +2,7 @@ import type { Fragrance, FragranceDetails } from "@/domain/model/fragrance";
 import type { Wear } from "@/domain/model/wear";
 import { type IndexedDiary, listFragranceWears } from "@/domain/queries/indexedDiary";
 
-import type { ChangeContext, ChangeSet } from "./changeSet";
+import type { ChangeSet } from "./changeSet";
 import { findComboId } from "./wearChanges";
 
 /** The changes that delete a fragrance. The confirmation dialog counts the same arrays. */
@@ -15,11 +15,12 @@ export interface FragranceDeletion extends ChangeSet {
 }
 
 export const buildNewFragrance = (
+  id: string,
   details: FragranceDetails,
-  { timestamp, generateId }: ChangeContext,
+  timestamp: string,
 ): Fragrance => ({
   ...details,
-  id: generateId(),
+  id,
   photoUri: null,
   archivedAt: null,
   createdAt: timestamp,

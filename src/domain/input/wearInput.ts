@@ -1,12 +1,6 @@
 import type { z } from "zod";
 
-import {
-  DEFAULT_SPRAYS,
-  type Wear,
-  type WearDetails,
-  wearDetailsSchema,
-  type WearSlot,
-} from "@/domain/model/wear";
+import { type Wear, type WearDetails, wearDetailsSchema } from "@/domain/model/wear";
 import type { LocalDate } from "@/lib/localDate";
 
 import { createDateInputSchema } from "./dateInput";
@@ -28,11 +22,6 @@ export const buildDefaultWearDetails = (date: LocalDate): WearDetails => ({
   projection: null,
   sillage: null,
   overall: null,
-});
-
-export const buildDefaultSlot = (fragranceId: string): WearSlot => ({
-  fragranceId,
-  sprays: DEFAULT_SPRAYS,
 });
 
 export const toWearDetails = (wear: Wear): WearDetails => ({

@@ -1,5 +1,6 @@
 import { z } from "zod";
 
+import { type LocalDate, toLocalDate } from "@/lib/localDate";
 import { formatNumber } from "@/lib/numberFormat";
 
 import {
@@ -103,6 +104,14 @@ export const hasActiveStatus = (fragrance: Fragrance, status: FragranceStatus): 
 
 export const getStatusLabel = (fragrance: Fragrance): string =>
   isArchived(fragrance) ? "Archived" : STATUS_LABELS[fragrance.status];
+
+/** Returns null for an Owned fragrance, which rows do not label. */
+export const getStatusBadgeLabel = (fragrance: Fragrance): string | null =>
+  hasActiveStatus(fragrance, "owned") ? null : getStatusLabel(fragrance);
+
+/** Returns the local date of `createdAt`. */
+export const getAddedDate = (fragrance: Fragrance): LocalDate =>
+  toLocalDate(new Date(fragrance.createdAt));
 
 /** Returns null for "other", which rows and badges omit. */
 export const getConcentrationLabel = ({ concentration }: FragranceDetails): string | null =>

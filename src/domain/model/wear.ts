@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { areDistinct } from "@/lib/collections";
+import { areDistinct, sumValues } from "@/lib/collections";
 
 import {
   createLineSchema,
@@ -55,6 +55,9 @@ export type WearSlot = z.infer<typeof wearSlotSchema>;
 
 export const getFragranceIds = (slots: readonly WearSlot[]): string[] =>
   slots.map((slot) => slot.fragranceId);
+
+export const sumSprays = (slots: readonly WearSlot[]): number =>
+  sumValues(slots.map((slot) => slot.sprays));
 
 /** Returns whether `slots` holds 1 to `MAX_SLOT_COUNT` distinct fragrances. */
 export const areSlotsValid = (slots: readonly WearSlot[]): boolean =>

@@ -1,7 +1,7 @@
-import { type Fragrance, hasActiveStatus } from "@/domain/model/fragrance";
+import { type Fragrance, getAddedDate, hasActiveStatus } from "@/domain/model/fragrance";
 import { getFragranceIds, type Wear } from "@/domain/model/wear";
 import { countOccurrences } from "@/lib/collections";
-import { addLocalDays, getTrailingRange, type LocalDate, toLocalDate } from "@/lib/localDate";
+import { addLocalDays, getTrailingRange, type LocalDate } from "@/lib/localDate";
 import { compareCodeUnits } from "@/lib/text";
 
 import { sortUsages } from "./collection";
@@ -57,7 +57,7 @@ export const listStaleFragrances = (diary: IndexedDiary, today: LocalDate): Frag
     .filter(({ fragrance }) => hasActiveStatus(fragrance, "owned"))
     .map((usage) => ({
       usage,
-      unusedSince: usage.lastWornDate ?? toLocalDate(new Date(usage.fragrance.createdAt)),
+      unusedSince: usage.lastWornDate ?? getAddedDate(usage.fragrance),
     }))
     .filter(({ unusedSince }) => unusedSince < thresholdDate)
     .sort((left, right) => compareCodeUnits(left.unusedSince, right.unusedSince))

@@ -1,5 +1,4 @@
-import type { Wear } from "@/domain/model/wear";
-import { sumValues } from "@/lib/collections";
+import { sumSprays, type Wear } from "@/domain/model/wear";
 import { roundDecimal } from "@/lib/decimal";
 
 const SPRAYS_PER_ML = 10;
@@ -8,12 +7,7 @@ const SPRAYS_PER_ML = 10;
 const WHOLE_ML_THRESHOLD = 10;
 
 export const countSprays = (wears: readonly Wear[], fragranceId: string): number =>
-  sumValues(
-    wears
-      .flatMap((wear) => wear.items)
-      .filter((item) => item.fragranceId === fragranceId)
-      .map((item) => item.sprays),
-  );
+  sumSprays(wears.flatMap((wear) => wear.items).filter((item) => item.fragranceId === fragranceId));
 
 /** Returns the volume of `sprayCount` sprays, capped at `sizeMl`. */
 export const estimateUsedVolumeMl = (sprayCount: number, sizeMl: number): number => {

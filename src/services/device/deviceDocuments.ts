@@ -1,18 +1,35 @@
+import { format } from "date-fns";
 import { getDocumentAsync } from "expo-document-picker";
 import { Directory, File } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 
 import type { DocumentService } from "@/services/appServices";
 
+const hasErrorCode = (error: unknown, code: string): boolean =>
+  error instanceof Error && "code" in error && error.code === code;
+
 /** Resolves to null if the user cancels, which `pickDirectoryAsync` reports as a rejection. */
 const pickDirectory = async (): Promise<Directory | null> => {
   try {
     return await Directory.pickDirectoryAsync();
   } catch (error) {
-    if (error instanceof Error && "code" in error && error.code === "ERR_PICKER_CANCELLED") {
+    if (hasErrorCode(error, "ERR_PICKER_CANCELLED")) {
       return null;
     }
     throw error;
+  }
+};
+
+/** Appends the time to the name if `directory` already holds an export from the same day. */
+const copyWithoutOverwriting = async (file: File, directory: Directory): Promise<void> => {
+  try {
+    await file.copy(directory);
+  } catch (error) {
+    if (!hasErrorCode(error, "ERR_DESTINATION_ALREADY_EXISTS")) {
+      throw error;
+    }
+    file.rename(file.name.replace(".", `-${format(new Date(), "HHmmss")}.`));
+    await file.copy(directory);
   }
 };
 
@@ -34,7 +51,7 @@ export const deviceDocuments: DocumentService = {
     if (directory === null) {
       return false;
     }
-    await new File(uri).copy(directory);
+    await copyWithoutOverwriting(new File(uri), directory);
     return true;
   },
 };

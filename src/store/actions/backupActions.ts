@@ -3,8 +3,8 @@ import { stageBackup, type StagedBackup, storeBackupPhotos } from "@/backup/impo
 import { EMPTY_DIARY } from "@/domain/model/diary";
 import { UnsupportedSchemaVersionError } from "@/domain/model/schemaVersion";
 import { logCleanupFailure, runCleanup } from "@/lib/cleanup";
+import { deleteUnusedFiles } from "@/store/unusedFiles";
 
-import { deleteUnusedFiles } from "../unusedFiles";
 import type { ActionContext } from "./actionContext";
 
 export type { StagedBackup };

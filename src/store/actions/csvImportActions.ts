@@ -50,10 +50,10 @@ export const createCsvImportActions = ({
   },
 
   importFragrances: (plannedFragrances) => {
-    const context = createChangeContext();
+    const { timestamp, generateId } = createChangeContext();
     const upsertedFragrances = plannedFragrances.map(({ details, isArchived }) => ({
-      ...buildNewFragrance(details, context),
-      archivedAt: isArchived ? context.timestamp : null,
+      ...buildNewFragrance(generateId(), details, timestamp),
+      archivedAt: isArchived ? timestamp : null,
     }));
     commitChanges({ upsertedFragrances });
   },

@@ -15,11 +15,13 @@ export const toPhotoSelection = (photoUri: string | null): PhotoSelection =>
   photoUri === null ? { kind: "none" } : { kind: "stored", photoUri };
 
 export interface FragranceActions {
-  /** Creates a fragrance, or replaces the details and the photo of `fragranceId`. */
+  /** A new fragrance needs its id before it is saved, because the id selects its bottle shape. */
+  generateFragranceId: () => string;
+  /** Creates `fragranceId`, or replaces its details and its photo if it exists. */
   saveFragrance: (
+    fragranceId: string,
     details: FragranceDetails,
     photo: PhotoSelection,
-    fragranceId?: string,
   ) => Promise<Fragrance>;
   toggleFavorite: (fragranceId: string) => void;
   markAsOwned: (fragranceId: string) => void;
@@ -51,15 +53,16 @@ export const createFragranceActions = ({
   };
 
   return {
-    saveFragrance: async (details, photo, fragranceId) => {
+    generateFragranceId: services.generateId,
+
+    saveFragrance: async (fragranceId, details, photo) => {
       const newPhotoUri =
         photo.kind === "staged" ? await storePhoto(services, photo.fileUri) : null;
       const photoUri = photo.kind === "stored" ? photo.photoUri : newPhotoUri;
       try {
         const fragrance =
-          fragranceId === undefined
-            ? buildNewFragrance(details, createChangeContext())
-            : getFragrance(fragranceId);
+          getDiary().fragranceById.get(fragranceId) ??
+          buildNewFragrance(fragranceId, details, createChangeContext().timestamp);
         return commitFragrance(fragrance, { ...details, photoUri });
       } catch (error) {
         deletePhoto(services.files, newPhotoUri);

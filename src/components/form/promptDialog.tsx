@@ -1,0 +1,93 @@
+import { revalidateLogic } from "@tanstack/react-form";
+import { type ReactNode, useState } from "react";
+import type { TextInputProps } from "react-native";
+import { z } from "zod";
+
+import { Button } from "@/components/ui/button";
+import { Chip, ChipGroup } from "@/components/ui/chip";
+import { Dialog } from "@/components/ui/dialog";
+import { WRITE_FAILURE_MESSAGE } from "@/components/ui/writeFailure";
+
+import { useAppForm } from "./appForm";
+import { FieldError } from "./fieldError";
+
+interface PromptDialogProps<Value> {
+  title: string;
+  message?: string;
+  label: string;
+  initialText: string;
+  /** Texts offered as chips, each of which submits in one press. */
+  presets?: readonly string[];
+  inputProps?: TextInputProps;
+  schema: z.ZodType<Value, string>;
+  submitLabel: string;
+  /** If this throws, the dialog stays open with its text. */
+  onSubmit: (value: Value) => void;
+  onClose: () => void;
+}
+
+/** A dialog that asks for one validated value. */
+export const PromptDialog = <Value,>({
+  title,
+  message,
+  label,
+  initialText,
+  presets,
+  inputProps,
+  schema,
+  submitLabel,
+  onSubmit,
+  onClose,
+}: PromptDialogProps<Value>): ReactNode => {
+  // A toast would render behind the modal, so a failed write is reported in the dialog.
+  const [hasWriteFailed, setHasWriteFailed] = useState(false);
+
+  const submitText = (text: string): void => {
+    try {
+      onSubmit(schema.parse(text));
+      onClose();
+    } catch {
+      setHasWriteFailed(true);
+    }
+  };
+
+  const form = useAppForm({
+    defaultValues: { text: initialText },
+    validationLogic: revalidateLogic(),
+    validators: { onDynamic: z.object({ text: schema }) },
+    onSubmit: ({ value }) => submitText(value.text),
+  });
+  const submitForm = (): void => void form.handleSubmit();
+
+  return (
+    <Dialog title={title} message={message} onClose={onClose}>
+      {presets && (
+        <ChipGroup>
+          {presets.map((preset) => (
+            <Chip
+              key={preset}
+              label={preset}
+              isSelected={preset === initialText}
+              onPress={() => submitText(preset)}
+            />
+          ))}
+        </ChipGroup>
+      )}
+      <form.AppField name="text">
+        {(field) => (
+          <field.TextField
+            label={label}
+            autoFocus={presets === undefined}
+            selectTextOnFocus
+            enterKeyHint="done"
+            onSubmitEditing={submitForm}
+            {...inputProps}
+          />
+        )}
+      </form.AppField>
+      {hasWriteFailed && <FieldError message={WRITE_FAILURE_MESSAGE} />}
+      <Button label={submitLabel} className="mt-2" onPress={submitForm} />
+      <Button label="Cancel" variant="outline" onPress={onClose} />
+    </Dialog>
+  );
+};

@@ -1,0 +1,69 @@
+import type { ReactNode } from "react";
+
+import { Badge } from "@/components/ui/badge";
+import { Icon } from "@/components/ui/icon";
+import { Text } from "@/components/ui/text";
+import {
+  FORM_LABELS,
+  getConcentrationLabel,
+  getStatusLabel,
+  hasActiveStatus,
+} from "@/domain/model/fragrance";
+import type { FragranceUsage } from "@/domain/queries/indexedDiary";
+import type { LocalDate } from "@/lib/localDate";
+import { joinDetails } from "@/lib/text";
+
+import { FragranceRow } from "./fragranceRow";
+import { formatLastWorn } from "./usageLabels";
+
+interface PickerRowProps {
+  usage: FragranceUsage;
+  today: LocalDate;
+  isInWear: boolean;
+  onPress: () => void;
+}
+
+export const PickerRow = ({
+  usage: { fragrance, lastWornDate },
+  today,
+  isInWear,
+  onPress,
+}: PickerRowProps): ReactNode => {
+  if (isInWear) {
+    return (
+      <FragranceRow
+        disabled
+        fragrance={fragrance}
+        detail={joinDetails([fragrance.house, "In this wear"])}
+        className="opacity-100"
+        onPress={onPress}
+      >
+        <Icon name="checkmark-circle" size={24} />
+      </FragranceRow>
+    );
+  }
+
+  const isOwned = hasActiveStatus(fragrance, "owned");
+  const valueLabel = isOwned ? formatLastWorn(lastWornDate, today) : getStatusLabel(fragrance);
+  // Distinguishes a decant from a bottle of the same fragrance, or two bottles from each other.
+  const variantLabel =
+    fragrance.form === "full_bottle"
+      ? getConcentrationLabel(fragrance)
+      : FORM_LABELS[fragrance.form];
+  return (
+    <FragranceRow
+      fragrance={fragrance}
+      detail={joinDetails([fragrance.house, variantLabel])}
+      valueLabel={valueLabel}
+      onPress={onPress}
+    >
+      {isOwned ? (
+        <Text variant="detail" tone="muted">
+          {valueLabel}
+        </Text>
+      ) : (
+        <Badge label={valueLabel} />
+      )}
+    </FragranceRow>
+  );
+};

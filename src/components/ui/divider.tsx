@@ -1,0 +1,4 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+export const Divider = (): ReactNode => <View className="h-px bg-border" />;
