@@ -1,0 +1,55 @@
+import type { ReactNode } from "react";
+
+import { Thumbnail } from "@/components/fragrance/thumbnail";
+import { ChipScroller } from "@/components/ui/chip";
+import { playLightHaptic } from "@/components/ui/haptics";
+import { Section } from "@/components/ui/section";
+import { Text } from "@/components/ui/text";
+import { showToast } from "@/components/ui/toast";
+import { Touchable } from "@/components/ui/touchable";
+import { attemptWrite } from "@/components/ui/writeFailure";
+import { buildDefaultWearDetails } from "@/domain/input/wearInput";
+import {
+  listRecentFragranceSets,
+  type RecentFragranceSet,
+} from "@/domain/queries/recentFragranceSets";
+import type { LocalDate } from "@/lib/localDate";
+import { useDiary, useDiaryActions } from "@/store/hooks";
+
+export const WearAgainSection = ({ today }: { today: LocalDate }): ReactNode => {
+  const diary = useDiary();
+  const { createWear, deleteWear } = useDiaryActions();
+  const recentSets = listRecentFragranceSets(diary, today);
+
+  const logFragranceSet = ({ label, slots }: RecentFragranceSet): void => {
+    const wear = createWear({ ...buildDefaultWearDetails(today), slots });
+    playLightHaptic();
+    showToast({
+      message: `Logged ${label}`,
+      action: { label: "Undo", onPress: () => attemptWrite(() => deleteWear(wear.id)) },
+    });
+  };
+
+  if (recentSets.length === 0) {
+    return null;
+  }
+  return (
+    <Section title="Wear again" hint="Tap to log">
+      <ChipScroller>
+        {recentSets.map((recentSet) => (
+          <Touchable
+            key={recentSet.setKey}
+            aria-label={`Wear ${recentSet.label} again`}
+            className="flex-row items-center gap-2.5 rounded-2xl border border-border bg-card p-1 pr-3.5"
+            onPress={() => attemptWrite(() => logFragranceSet(recentSet))}
+          >
+            <Thumbnail fragrances={recentSet.fragrances} size={40} />
+            <Text variant="label" numberOfLines={1} className="max-w-56">
+              {recentSet.label}
+            </Text>
+          </Touchable>
+        ))}
+      </ChipScroller>
+    </Section>
+  );
+};
