@@ -7,7 +7,7 @@ document.head.append(
 );
 
 // BottomSheetTextInput calls currentlyFocusedInput on blur, and react-native-web lacks it.
-// oxlint-disable-next-line typescript/no-deprecated
+
 Object.assign(TextInput.State, {
   currentlyFocusedInput: () => TextInput.State.currentlyFocusedField(),
 });

@@ -6,7 +6,7 @@ import type { Diary } from "@/domain/model/diary";
 import { toDiary, toWearItemRecords } from "@/domain/model/diaryRecords";
 import { runCleanup } from "@/lib/cleanup";
 
-import { deleteRows, upsertRows } from "./bulkStatements";
+import { deleteRows, selectRows, upsertRows } from "./bulkStatements";
 import { type Database, selectSettingsRow } from "./database";
 import { combinations, fragrances, settings, wearItems, wears } from "./schema";
 
@@ -15,8 +15,8 @@ const selectDiary = (database: Database): Diary => {
   return toDiary({
     fragrances: database.select().from(fragrances).all(),
     combinations: database.select().from(combinations).all(),
-    wears: database.select().from(wears).all(),
-    wearItems: database.select().from(wearItems).all(),
+    wears: selectRows(database, wears),
+    wearItems: selectRows(database, wearItems),
     settings: { currency, staleDays },
   });
 };
