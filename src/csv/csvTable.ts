@@ -60,8 +60,19 @@ const locateHeader = (text: string): HeaderCandidate | undefined =>
       right.filledCellCount - left.filledCellCount,
   )[0];
 
+/** Papa recognizes a quoted cell only when the quote is its first character. */
+const removeSpacesBeforeQuotedCells = (text: string, delimiter: string): string => {
+  const boundary = `[${delimiter}\\n]`;
+  return text.replace(
+    new RegExp(`(^|${boundary}) *((?:"[^"]*")+) *(?=${boundary}|$)`, "g"),
+    "$1$2",
+  );
+};
+
 const parseRows = (text: string, delimiter: string): CsvRow[] => {
-  const { data, errors } = Papa.parse<string[]>(text, { delimiter });
+  const { data, errors } = Papa.parse<string[]>(removeSpacesBeforeQuotedCells(text, delimiter), {
+    delimiter,
+  });
   // An unbalanced quote merges all later rows into one cell, so the file is rejected.
   const [error] = errors;
   if (error !== undefined) {
