@@ -1,0 +1,50 @@
+import { defineScreenshots } from "./defineScreenshots";
+
+defineScreenshots("history", async (preview, captureScreenshot) => {
+  await preview.openScenario("sample");
+  await preview.openTab("History");
+  await captureScreenshot("history-current-month");
+  await preview.pressButton("Previous month");
+  await captureScreenshot("history");
+  await preview.pressButton(/: Cedar Dusk/);
+  await captureScreenshot("history-selected-day");
+  await preview.pressButton(/: nothing logged$/);
+  await captureScreenshot("history-empty-day");
+  await preview.pressButton(/: nothing logged$/);
+  await preview.pressButton("Filter by Rating");
+  await captureScreenshot("history-rating-filter");
+  await preview.pickFromSheet("4+ stars");
+  await preview.pressButton("Filter by Weather");
+  await preview.pickFromSheet("Cold");
+  await captureScreenshot("history-filtered");
+  await preview.pressButton("Filter by Fragrance");
+  await preview.fillField("Search name, house or notes", "neroli");
+  await preview.pickFromSheet(/^Néroli Blanc/);
+  await captureScreenshot("history-no-match");
+  await preview.pressButton("Clear filters");
+  await preview.pressButton(/choose month and year$/);
+  await captureScreenshot("history-month-picker");
+  const earlierYear = new Date().getFullYear() - 3;
+  await preview.pressButton(String(earlierYear));
+  await preview.pressButton(`March ${earlierYear}`);
+  await captureScreenshot("history-empty-month");
+});
+
+defineScreenshots("insights and combinations", async (preview, captureScreenshot) => {
+  await preview.openScenario("sample");
+  await preview.openTab("Insights");
+  await captureScreenshot("insights");
+  await captureScreenshot("insights-whole", 2560);
+  await preview.pressButton("See all: Cost per wear");
+  await captureScreenshot("insights-cost-per-wear", 1300);
+  await preview.goBack();
+  await preview.pressButton("See all combinations");
+  await captureScreenshot("combinations");
+  await preview.pressButton("Options for Fireside");
+  await captureScreenshot("combinations-menu");
+  await preview.pickFromSheet("See wears");
+  await captureScreenshot("combination-detail-whole", 1500);
+  await preview.pressButton("Options for Fireside");
+  await preview.pressInSheet("Delete");
+  await captureScreenshot("combination-delete");
+});
