@@ -112,5 +112,9 @@ export const parseCsvTable = (fileText: string): CsvTable => {
   return { leadingRows: allRows.filter((row) => row.rowNumber < headerRowNumber), header, rows };
 };
 
+/** Returns an empty string for an undefined `columnIndex` or a short row. */
+export const getCell = (row: CsvRow, columnIndex: number | undefined): string =>
+  columnIndex === undefined ? "" : (row.cells[columnIndex] ?? "");
+
 export const listColumnCells = (table: CsvTable, columnIndex: number | undefined): string[] =>
-  columnIndex === undefined ? [] : table.rows.map((row) => row.cells[columnIndex] ?? "");
+  table.rows.map((row) => getCell(row, columnIndex));

@@ -9,6 +9,7 @@ import type { LocalDate } from "@/lib/localDate";
 import { formatNumber } from "@/lib/numberFormat";
 
 import type { ColumnMapping } from "./columnMapping";
+import { type CsvRow, getCell } from "./csvTable";
 import { type DateOrder, parseDateCell } from "./dateCells";
 import { CSV_FIELD_LABELS, type CsvField } from "./fields";
 import {
@@ -34,9 +35,8 @@ export interface RowFormat {
   today: LocalDate;
 }
 
-export interface ParsedRow {
-  /** Not yet validated. */
-  details: Omit<FragranceDetails, "color">;
+interface ParsedRow {
+  values: Omit<FragranceDetails, "color">;
   color: FragranceColor | undefined;
   isArchived: boolean;
   /** One message for the user per value that was replaced or left empty. */
@@ -44,18 +44,14 @@ export interface ParsedRow {
 }
 
 /** One row as it is being read. The read functions append to `adjustments`. */
-interface RowContext extends RowFormat {
-  cells: readonly string[];
+interface RowContext extends CsvRow, RowFormat {
   adjustments: string[];
 }
 
-const getCell = ({ mapping, cells }: RowContext, field: CsvField): string => {
-  const columnIndex = mapping[field];
-  return columnIndex === undefined ? "" : (cells[columnIndex] ?? "");
-};
+const readCell = (row: RowContext, field: CsvField): string => getCell(row, row.mapping[field]);
 
 const reportAdjustment = (row: RowContext, field: CsvField, explanation: string): void => {
-  row.adjustments.push(`${CSV_FIELD_LABELS[field]} “${getCell(row, field)}” ${explanation}`);
+  row.adjustments.push(`${CSV_FIELD_LABELS[field]} “${readCell(row, field)}” ${explanation}`);
 };
 
 /** Returns undefined for an empty or unknown value. `fallbackLabel` names the caller's default. */
@@ -65,7 +61,7 @@ const readChoice = <Value>(
   findValue: (cell: string) => Value | undefined,
   fallbackLabel: string,
 ): Value | undefined => {
-  const cell = getCell(row, field);
+  const cell = readCell(row, field);
   if (isEmptyValue(cell)) {
     return undefined;
   }
@@ -87,7 +83,7 @@ const readAmount = (
   schema: z.ZodNumber,
   parseAmount: (cell: string) => ParsedDecimal,
 ): number | null => {
-  const cell = getCell(row, field);
+  const cell = readCell(row, field);
   if (isEmptyValue(cell)) {
     return null;
   }
@@ -109,7 +105,7 @@ const readAmount = (
 };
 
 const readPurchaseDate = (row: RowContext): LocalDate | null => {
-  const cell = getCell(row, "purchaseDate");
+  const cell = readCell(row, "purchaseDate");
   if (isEmptyValue(cell)) {
     return null;
   }
@@ -126,8 +122,8 @@ const readPurchaseDate = (row: RowContext): LocalDate | null => {
 const readNameAndConcentration = (
   row: RowContext,
 ): Pick<FragranceDetails, "name" | "concentration"> => {
-  const name = getCell(row, "name");
-  if (!isEmptyValue(getCell(row, "concentration"))) {
+  const name = readCell(row, "name");
+  if (!isEmptyValue(readCell(row, "concentration"))) {
     return {
       name,
       concentration: readChoice(row, "concentration", findConcentration, "Other") ?? "other",
@@ -141,7 +137,7 @@ const readNameAndConcentration = (
 };
 
 const readHouse = (row: RowContext): string => {
-  const house = getCell(row, "house");
+  const house = readCell(row, "house");
   if (house === "") {
     row.adjustments.push(`House is missing, so it becomes “${UNKNOWN_HOUSE}”`);
     return UNKNOWN_HOUSE;
@@ -150,7 +146,7 @@ const readHouse = (row: RowContext): string => {
 };
 
 const readNotes = (row: RowContext): string => {
-  const notes = getCell(row, "notesText");
+  const notes = readCell(row, "notesText");
   if (!noteSchema.safeParse(notes).success) {
     row.adjustments.push(
       `Notes are over ${formatNumber(MAX_NOTE_LENGTH)} characters, so they're left empty`,
@@ -160,12 +156,12 @@ const readNotes = (row: RowContext): string => {
   return notes;
 };
 
-export const parseRow = (cells: readonly string[], format: RowFormat): ParsedRow => {
+export const parseRow = (csvRow: CsvRow, format: RowFormat): ParsedRow => {
   const { decimalSeparator, sizeUnit } = format;
-  const row: RowContext = { ...format, cells, adjustments: [] };
+  const row: RowContext = { ...csvRow, ...format, adjustments: [] };
   const status = readChoice(row, "status", findStatus, "Owned") ?? "owned";
   return {
-    details: {
+    values: {
       ...readNameAndConcentration(row),
       house: readHouse(row),
       form: readChoice(row, "form", findForm, "Full bottle") ?? "full_bottle",

@@ -4,7 +4,8 @@ import { assignColumn, matchColumns } from "@/csv/columnMapping";
 import { type CsvTable, listColumnCells } from "@/csv/csvTable";
 import { DATE_ORDERS, type DateOrder, detectDateOrder, parseDateCell } from "@/csv/dateCells";
 import { CSV_FIELD_LABELS, CSV_FIELDS, type CsvField } from "@/csv/fields";
-import { type ImportPlan, planImport, type RowNotice } from "@/csv/importPlan";
+import { type ImportPlan, planImport } from "@/csv/importPlan";
+import type { RowNotice } from "@/csv/skippedRows";
 import type { LocalDate } from "@/lib/localDate";
 
 import { useDiary } from "./hooks";

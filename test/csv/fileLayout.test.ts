@@ -33,6 +33,7 @@ describe("a file's layout", () => {
 
   it.each([
     ["has more cells than the header", "Name,House\nCedar, Dusk,Nord", /^Has more cells/],
+    ["is a total", "Name,House,Price\nTotal,,120", /^Looks like a total/],
     ["repeats the header", "Name,House\nName,House", /^Repeats the column names/],
     ["has a name over 80 characters", `Name,House\n${"x".repeat(81)},Nord`, /over 80 characters$/],
   ])("skips a row that %s", async (_description, text, expectedReason) => {

@@ -1,0 +1,64 @@
+import { MAX_NAME_LENGTH } from "@/domain/model/fragrance";
+import { joinDetails } from "@/lib/text";
+
+import type { ColumnMapping } from "./columnMapping";
+import {
+  countFilledCells,
+  countKnownHeaders,
+  type CsvRow,
+  type CsvTable,
+  getCell,
+} from "./csvTable";
+
+const TOTAL_LABEL_PATTERN = /^(?:grand |sub)?(?:totals?|sum):?$/i;
+
+/** A row of the file, with text for the user about it. */
+export interface RowNotice {
+  rowNumber: number;
+  title: string;
+  messages: string[];
+}
+
+export const buildSkipNotice = ({ rowNumber, cells }: CsvRow, reason: string): RowNotice => ({
+  rowNumber,
+  title: joinDetails(cells.filter((cell) => cell !== "")),
+  messages: [reason],
+});
+
+/** Reports the rows at or above the header that could be fragrances. A one-cell row is a title. */
+export const listSkippedHeadingRows = ({ leadingRows, header }: CsvTable): RowNotice[] => {
+  const notices = leadingRows
+    .filter((row) => countFilledCells(row.cells) > 1)
+    .map((row) => buildSkipNotice(row, "Above the column names"));
+  if (countKnownHeaders(header.cells) === 0) {
+    notices.push(buildSkipNotice(header, "Read as the column names"));
+  }
+  return notices;
+};
+
+/** Returns the message for a row that cannot be imported, or null. */
+export const findSkipReason = (
+  row: CsvRow,
+  header: CsvRow,
+  mapping: ColumnMapping,
+): string | null => {
+  const { cells } = row;
+  const name = getCell(row, mapping.name);
+  const house = getCell(row, mapping.house);
+  if (countFilledCells(cells.slice(header.cells.length)) > 0) {
+    return "Has more cells than there are columns. Put quotes around text that contains a separator";
+  }
+  if (header.cells.every((cell, columnIndex) => cell === cells[columnIndex])) {
+    return "Repeats the column names";
+  }
+  if (name === "") {
+    return "Has no name";
+  }
+  if (TOTAL_LABEL_PATTERN.test(name) && house === "") {
+    return "Looks like a total, not a fragrance";
+  }
+  if (name.length > MAX_NAME_LENGTH || house.length > MAX_NAME_LENGTH) {
+    return `Name or house is over ${MAX_NAME_LENGTH} characters`;
+  }
+  return null;
+};
