@@ -6,13 +6,42 @@ import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import type { Fragrance } from "@/domain/model/fragrance";
 import { mergeClassNames } from "@/lib/classNames";
+import { joinDetails } from "@/lib/text";
 
 import { Thumbnail } from "./thumbnail";
 
+/** Free text such as a house, and an optional short label. */
+type Details = readonly [text: string, label: string | null];
+
+/** Truncates the text before the label, so that a long house never hides the form or the status. */
+const DetailLine = ({ details }: { details: Details }): ReactNode => {
+  const [text, label] = details;
+  const isLargeText = useIsLargeText();
+  if (isLargeText) {
+    return (
+      <Text variant="detail" tone="muted">
+        {joinDetails(details)}
+      </Text>
+    );
+  }
+  return (
+    <View className="flex-row gap-1">
+      <Text variant="detail" tone="muted" numberOfLines={1} className="shrink">
+        {text}
+      </Text>
+      {label !== null && (
+        <Text variant="detail" tone="muted" className="shrink-0">
+          · {label}
+        </Text>
+      )}
+    </View>
+  );
+};
+
 interface FragranceRowProps extends PropsWithChildren {
   fragrance: Fragrance;
-  detail: string;
-  /** Shown below `detail`. */
+  details: Details;
+  /** Shown below `details`. */
   footer?: ReactNode;
   /** What `children` and `footer` show, for screen readers. */
   valueLabel?: string;
@@ -25,7 +54,7 @@ interface FragranceRowProps extends PropsWithChildren {
 /** A thumbnail, a name and a line of detail, with `children` at the end. */
 export const FragranceRow = ({
   fragrance,
-  detail,
+  details,
   footer,
   valueLabel,
   thumbnailSize = 48,
@@ -36,7 +65,7 @@ export const FragranceRow = ({
   const isLargeText = useIsLargeText();
   return (
     <Touchable
-      aria-label={[fragrance.name, detail, valueLabel].filter(Boolean).join(", ")}
+      aria-label={[fragrance.name, joinDetails(details), valueLabel].filter(Boolean).join(", ")}
       className={mergeClassNames("flex-row items-center gap-3 py-2.5", className)}
       {...props}
     >
@@ -51,14 +80,7 @@ export const FragranceRow = ({
           <Text variant="name" numberOfLines={2}>
             {fragrance.name}
           </Text>
-          <Text
-            variant="detail"
-            tone="muted"
-            numberOfLines={isLargeText ? 2 : 1}
-            ellipsizeMode={isLargeText ? "tail" : "middle"}
-          >
-            {detail}
-          </Text>
+          <DetailLine details={details} />
           {footer}
         </View>
         {children}

@@ -11,7 +11,6 @@ import {
 } from "@/domain/model/fragrance";
 import type { FragranceUsage } from "@/domain/queries/indexedDiary";
 import type { LocalDate } from "@/lib/localDate";
-import { joinDetails } from "@/lib/text";
 
 import { FragranceRow } from "./fragranceRow";
 import { formatLastWorn } from "./usageLabels";
@@ -34,7 +33,7 @@ export const PickerRow = ({
       <FragranceRow
         disabled
         fragrance={fragrance}
-        detail={joinDetails([fragrance.house, "In this wear"])}
+        details={[fragrance.house, "In this wear"]}
         className="opacity-100"
         onPress={onPress}
       >
@@ -53,7 +52,7 @@ export const PickerRow = ({
   return (
     <FragranceRow
       fragrance={fragrance}
-      detail={joinDetails([fragrance.house, variantLabel])}
+      details={[fragrance.house, variantLabel]}
       valueLabel={valueLabel}
       onPress={onPress}
     >

@@ -24,7 +24,7 @@ const RankingRow = ({ fragrance, detail, value }: RankingRowProps): ReactNode =>
   return (
     <FragranceRow
       fragrance={fragrance}
-      detail={joinDetails([detail, getStatusBadgeLabel(fragrance)])}
+      details={[detail, getStatusBadgeLabel(fragrance)]}
       valueLabel={value}
       className="py-2"
       onPress={() => navigation.navigate("FragranceDetail", { fragranceId: fragrance.id })}

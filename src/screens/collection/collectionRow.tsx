@@ -58,7 +58,7 @@ export const CollectionRow = (props: CollectionRowProps): ReactNode => {
     <View className="flex-row items-center">
       <FragranceRow
         fragrance={fragrance}
-        detail={joinDetails([fragrance.house, FORM_LABELS[fragrance.form]])}
+        details={[fragrance.house, FORM_LABELS[fragrance.form]]}
         footer={footer}
         valueLabel={joinDetails([badgeLabel, dateLabel, formatCount(wearCount, "wear")])}
         thumbnailSize={58}

@@ -6,9 +6,9 @@ import { CombinationMenu } from "@/components/combination/combinationMenu";
 import { Banner } from "@/components/fragrance/banner";
 import { Card } from "@/components/ui/card";
 import { Chip, ChipGroup } from "@/components/ui/chip";
+import { NameHeading } from "@/components/ui/nameHeading";
 import { Section } from "@/components/ui/section";
 import { Statistics } from "@/components/ui/statistics";
-import { GRID_MAX_FONT_SCALE, Text } from "@/components/ui/text";
 import { AverageRatings } from "@/components/wear/averageRatings";
 import { listWearStatistics } from "@/components/wear/wearStatistics";
 import type { CombinationUsage } from "@/domain/queries/combinations";
@@ -30,14 +30,9 @@ export const CombinationSummary = ({
       <View className="gap-2">
         <Banner fragrances={fragrances} className="mb-2 rounded-2xl" />
         <View className="-mr-2.5 flex-row">
-          <Text
-            role="heading"
-            variant="display"
-            maxFontSizeMultiplier={GRID_MAX_FONT_SCALE}
-            className="flex-1"
-          >
-            {combination.name}
-          </Text>
+          <View className="flex-1">
+            <NameHeading name={combination.name} />
+          </View>
           <CombinationMenu combination={combination} />
         </View>
         <ChipGroup>

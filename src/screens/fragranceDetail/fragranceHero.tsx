@@ -5,7 +5,8 @@ import { FragranceArtwork } from "@/components/fragrance/fragranceArtwork";
 import { getTintColor } from "@/components/fragrance/palette";
 import { Badge } from "@/components/ui/badge";
 import { Icon } from "@/components/ui/icon";
-import { GRID_MAX_FONT_SCALE, Text } from "@/components/ui/text";
+import { NameHeading } from "@/components/ui/nameHeading";
+import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { attemptWrite } from "@/components/ui/writeFailure";
 import {
@@ -41,9 +42,7 @@ export const FragranceHero = ({ fragrance }: { fragrance: Fragrance }): ReactNod
         <FragranceArtwork fragrance={fragrance} bottleHeight={192} photoStyle={PHOTO_STYLE} />
       </View>
       <Text tone="muted">{fragrance.house}</Text>
-      <Text role="heading" variant="display" maxFontSizeMultiplier={GRID_MAX_FONT_SCALE}>
-        {fragrance.name}
-      </Text>
+      <NameHeading name={fragrance.name} />
       <View className="min-h-11 flex-row flex-wrap content-center items-center justify-between gap-x-3">
         <View className="shrink flex-row flex-wrap gap-1.5 py-1.5">
           {listBadgeLabels(fragrance).map((label) => (

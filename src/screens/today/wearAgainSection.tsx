@@ -44,7 +44,7 @@ export const WearAgainSection = ({ today }: { today: LocalDate }): ReactNode => 
             onPress={() => attemptWrite(() => logFragranceSet(recentSet))}
           >
             <Thumbnail fragrances={recentSet.fragrances} size={40} />
-            <Text variant="label" numberOfLines={1} className="max-w-56">
+            <Text variant="label" numberOfLines={1} className="max-w-50">
               {recentSet.label}
             </Text>
           </Touchable>

@@ -12,7 +12,6 @@ import { getStatusBadgeLabel } from "@/domain/model/fragrance";
 import type { Wear } from "@/domain/model/wear";
 import { countSprays } from "@/domain/queries/usedVolume";
 import { formatCount } from "@/lib/numberFormat";
-import { joinDetails } from "@/lib/text";
 import { useSlotFragrances } from "@/store/hooks";
 
 import { CombinationLink } from "./combinationLink";
@@ -30,7 +29,7 @@ export const WearFragrances = ({ wear }: { wear: Wear }): ReactNode => {
             {index > 0 && <Divider />}
             <FragranceRow
               fragrance={fragrance}
-              detail={joinDetails([fragrance.house, getStatusBadgeLabel(fragrance)])}
+              details={[fragrance.house, getStatusBadgeLabel(fragrance)]}
               valueLabel={spraysLabel}
               thumbnailSize={44}
               className="py-2"
