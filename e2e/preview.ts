@@ -88,21 +88,21 @@ export class Preview {
 /** Every test also fails on a console error or a request that leaves the preview's origin. */
 export const test = base.extend<{ preview: Preview }>({
   preview: async ({ page, baseURL }, provideFixture) => {
-    const problems: string[] = [];
-    page.on("pageerror", (error) => problems.push(`Page error: ${error.message}`));
+    const errorMessages: string[] = [];
+    page.on("pageerror", (error) => errorMessages.push(`Page error: ${error.message}`));
     page.on("console", (message) => {
       if (message.type() === "error") {
-        problems.push(`Console error: ${message.text()}`);
+        errorMessages.push(`Console error: ${message.text()}`);
       }
     });
     page.on("request", (request) => {
       if (request.url().startsWith("http") && new URL(request.url()).origin !== baseURL) {
-        problems.push(`External request: ${request.url()}`);
+        errorMessages.push(`External request: ${request.url()}`);
       }
     });
 
     await provideFixture(new Preview(page));
 
-    expect(problems).toEqual([]);
+    expect(errorMessages).toEqual([]);
   },
 });

@@ -154,7 +154,7 @@ describe("acceptance checks", () => {
     photos.pickPhoto.mockResolvedValue({ status: "denied" });
 
     await startFragrance("Cedar Dusk");
-    await pressButton("Photo");
+    await pressButton("Take photo");
     expect(screen.getByText("Allow photo access in system settings")).toBeVisible();
     expect(getButton("Open Settings")).toBeVisible();
     await pressButton("Save");

@@ -70,12 +70,12 @@ export const buildSampleDiary = (today: LocalDate): Diary => {
   const combinations = buildCombinations(random, fragrances, today);
 
   const pickFragranceIds = (daysAgo: number): readonly string[] => {
-    // The last days show each combination once, then two trials.
+    // Every fourth day back from today has one of the combinations, then one of two trials.
     const scheduledSets = [
       ...combinations.map(({ fragranceIds }) => fragranceIds),
       ...toTest.slice(0, 2).map(({ id }) => [id]),
     ];
-    const scheduledSet = scheduledSets[daysAgo / 4];
+    const scheduledSet = daysAgo % 4 === 0 ? scheduledSets[daysAgo / 4] : undefined;
     if (scheduledSet !== undefined) {
       return scheduledSet;
     }

@@ -3,6 +3,11 @@ export class BackupValidationError extends Error {
   override name = "BackupValidationError";
 }
 
+/** Thrown when a listed archive fails to extract, because it is damaged or storage is full. */
+export class BackupExtractionError extends Error {
+  override name = "BackupExtractionError";
+}
+
 export interface BackupSizeLimit {
   maxBytes: number;
   /** Shown to the user. */

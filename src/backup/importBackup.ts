@@ -7,7 +7,7 @@ import { createStagingDirectory } from "@/services/temporaryFiles";
 
 import { locateBackupRoot } from "./archiveLayout";
 import { DATA_FILE_NAME, parseBackupData } from "./backupData";
-import { BackupValidationError } from "./backupErrors";
+import { BackupExtractionError, BackupValidationError } from "./backupErrors";
 
 /** A validated backup, unpacked in the cache until it is restored or discarded. */
 export interface StagedBackup {
@@ -18,18 +18,19 @@ export interface StagedBackup {
   missingPhotoCount: number;
 }
 
-// The zip library's error codes differ between iOS and Android, so every failure is treated alike.
-const rejectArchive = (cause: unknown): never => {
-  throw new BackupValidationError("File is not a readable zip archive", { cause });
-};
-
 /** Unpacks and validates `zipUri` without changing the stored diary. */
 export const stageBackup = async (services: AppServices, zipUri: string): Promise<StagedBackup> => {
   const { files, zip } = services;
-  const rootPrefix = locateBackupRoot(await zip.listEntries(zipUri).catch(rejectArchive));
+  // The zip library's error codes differ between iOS and Android, so the failed step decides.
+  const entries = await zip.listEntries(zipUri).catch((cause: unknown) => {
+    throw new BackupValidationError(`${zipUri} is not a readable zip archive`, { cause });
+  });
+  const rootPrefix = locateBackupRoot(entries);
   const staging = createStagingDirectory(services);
   try {
-    await zip.extractArchive(zipUri, staging.uri).catch(rejectArchive);
+    await zip.extractArchive(zipUri, staging.uri).catch((cause: unknown) => {
+      throw new BackupExtractionError(`Failed to extract ${zipUri}`, { cause });
+    });
     const diary = parseBackupData(
       await files.readText(staging.getChildUri(rootPrefix + DATA_FILE_NAME)),
     );

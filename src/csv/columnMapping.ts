@@ -5,7 +5,7 @@ import { findConcentration, findForm } from "./spellings";
 /** The column index of each field that has one. */
 export type ColumnMapping = Partial<Record<CsvField, number>>;
 
-const holdsConcentrations = (cells: readonly string[]): boolean =>
+const isConcentrationColumn = (cells: readonly string[]): boolean =>
   cells.filter(findConcentration).length > cells.filter(findForm).length;
 
 export const matchColumns = (table: CsvTable): ColumnMapping => {
@@ -14,13 +14,13 @@ export const matchColumns = (table: CsvTable): ColumnMapping => {
       const match = matchHeader(header);
       return match === undefined ? [] : [{ ...match, columnIndex }];
     })
-    .sort((left, right) => left.rank - right.rank);
+    .sort((left, right) => left.synonymIndex - right.synonymIndex);
 
   const mapping: ColumnMapping = {};
   for (const { field, columnIndex } of matches) {
     // A "Type" column holds forms in some files and concentrations in others.
     const isConcentration =
-      field === "form" && holdsConcentrations(listColumnCells(table, columnIndex));
+      field === "form" && isConcentrationColumn(listColumnCells(table, columnIndex));
     mapping[isConcentration ? "concentration" : field] ??= columnIndex;
   }
   return mapping;

@@ -34,11 +34,14 @@ interface HeaderCandidate {
   filledCellCount: number;
 }
 
-export const countKnownHeaders = (cells: readonly string[]): number =>
-  cells.filter((cell) => matchHeader(cell) !== undefined).length;
-
 export const countFilledCells = (cells: readonly string[]): number =>
   cells.filter((cell) => cell.trim() !== "").length;
+
+/** One match among other cells counts as none, because values such as "Designer" match too. */
+const countKnownHeaders = (cells: readonly string[]): number => {
+  const matchCount = cells.filter((cell) => matchHeader(cell) !== undefined).length;
+  return matchCount === 1 && countFilledCells(cells) > 1 ? 0 : matchCount;
+};
 
 /**
  * Returns the delimiter and row with the most known headers, or else with the most filled cells.
@@ -85,7 +88,7 @@ const parseRows = (text: string, delimiter: string): CsvRow[] => {
   return data
     .map((cells, rowIndex) => ({
       rowNumber: rowIndex + 1,
-      cells: cells.map((cell) => unescapeFormula(cell.trim())),
+      cells: cells.map((cell) => unescapeFormula(cell.trim()).trim()),
     }))
     .filter((row) => countFilledCells(row.cells) > 0);
 };

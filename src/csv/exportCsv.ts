@@ -44,10 +44,10 @@ const COLLECTION_HEADER = [
 
 const WEARS_HEADER = [
   "Date",
-  ...SLOT_NUMBERS.flatMap((number) => [
-    `Fragrance ${number}`,
-    `House ${number}`,
-    `Sprays ${number}`,
+  ...SLOT_NUMBERS.flatMap((slotNumber) => [
+    `Fragrance ${slotNumber}`,
+    `House ${slotNumber}`,
+    `Sprays ${slotNumber}`,
   ]),
   "Combination",
   "Occasion",
@@ -87,8 +87,8 @@ const toCollectionRow = ({ fragrance, wearCount, lastWornDate }: FragranceUsage)
 
 const toWearRow = (diary: IndexedDiary, wear: Wear): Cell[] => [
   wear.date,
-  ...SLOT_NUMBERS.flatMap((number) => {
-    const item = wear.items[number - 1];
+  ...SLOT_NUMBERS.flatMap((slotNumber) => {
+    const item = wear.items[slotNumber - 1];
     const fragrance = item && diary.fragranceById.get(item.fragranceId);
     return [fragrance?.name, fragrance?.house, item?.sprays];
   }),

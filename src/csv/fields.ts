@@ -74,16 +74,18 @@ const HEADER_SYNONYMS: Record<CsvField, readonly string[]> = {
 
 interface HeaderMatch {
   field: CsvField;
-  /** The index in the field's synonyms. */
-  rank: number;
+  synonymIndex: number;
 }
 
 const findSynonym = createSpellingLookup<HeaderMatch>(
   CSV_FIELDS.flatMap((field) =>
-    HEADER_SYNONYMS[field].map((text, rank) => [{ field, rank }, [text]] as const),
+    HEADER_SYNONYMS[field].map((text, synonymIndex) => [{ field, synonymIndex }, [text]] as const),
   ),
 );
 
-/** Matches `header` to a field, ignoring a bracketed unit as in "Price (EUR)". */
+const BRACKETED_TEXT_PATTERN = /[([].*[)\]]/;
+const RATE_PATTERN = /\bper\b|\/\s*(?:ml|wear)/i;
+
+/** Matches `header` to a field. It ignores the unit in "Price (EUR)", but not "Price (per ml)". */
 export const matchHeader = (header: string): HeaderMatch | undefined =>
-  findSynonym(header.replace(/[([].*[)\]]/, ""));
+  findSynonym(RATE_PATTERN.test(header) ? header : header.replace(BRACKETED_TEXT_PATTERN, ""));

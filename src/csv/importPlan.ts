@@ -49,9 +49,8 @@ const detectRowFormat = (table: CsvTable, options: ImportOptions): RowFormat => 
   const sizeHeader = getCell(table.header, sizeMl);
   return {
     ...options,
-    decimalSeparator:
-      detectDecimalSeparator(listColumnCells(table, price)) ??
-      detectDecimalSeparator(listColumnCells(table, sizeMl)),
+    priceSeparator: detectDecimalSeparator(listColumnCells(table, price)),
+    sizeSeparator: detectDecimalSeparator(listColumnCells(table, sizeMl)),
     sizeUnit: /oz|ounce/i.test(sizeHeader) && !/ml/i.test(sizeHeader) ? "oz" : "ml",
   };
 };

@@ -2,13 +2,8 @@ import { MAX_NAME_LENGTH } from "@/domain/model/fragrance";
 import { joinDetails } from "@/lib/text";
 
 import type { ColumnMapping } from "./columnMapping";
-import {
-  countFilledCells,
-  countKnownHeaders,
-  type CsvRow,
-  type CsvTable,
-  getCell,
-} from "./csvTable";
+import { countFilledCells, type CsvRow, type CsvTable, getCell } from "./csvTable";
+import { matchHeader } from "./fields";
 
 const TOTAL_LABEL_PATTERN = /^(?:grand |sub)?(?:totals?|sum):?$/i;
 
@@ -30,7 +25,7 @@ export const listSkippedHeadingRows = ({ leadingRows, header }: CsvTable): RowNo
   const notices = leadingRows
     .filter((row) => countFilledCells(row.cells) > 1)
     .map((row) => buildSkipNotice(row, "Above the column names"));
-  if (countKnownHeaders(header.cells) === 0) {
+  if (!header.cells.some((cell) => matchHeader(cell)?.field === "name")) {
     notices.push(buildSkipNotice(header, "Read as the column names"));
   }
   return notices;

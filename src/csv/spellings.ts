@@ -27,20 +27,39 @@ export const findForm = createSpellingLookup<FragranceForm>([
   ["sample", ["sample", "vial", "official sample"]],
 ]);
 
-/** "archived" is an Owned fragrance that is finished or passed on. */
+const TRUE_SPELLINGS = [
+  "yes",
+  "y",
+  "true",
+  "1",
+  "x",
+  "*",
+  "✓",
+  "✔",
+  "✅",
+  "★",
+  "⭐",
+  "♥",
+  "❤️",
+  "ja",
+  "oui",
+  "si",
+];
+const FALSE_SPELLINGS = ["no", "n", "false", "0", "nein", "non"];
+
+/** Booleans come from an "Owned" column. "archived" is Owned, and finished or passed on. */
 export const findStatus = createSpellingLookup<FragranceStatus | "archived">([
-  ["owned", ["owned", "own", "have", "i have", "have it", "in collection", "collection", "yes"]],
-  ["to_test", ["to test", "test", "to try", "try", "to sample", "tested", "no"]],
+  ["owned", ["owned", "own", "have", "i have", "have it", "in collection", "collection"]],
+  ["owned", TRUE_SPELLINGS],
+  ["to_test", FALSE_SPELLINGS],
+  ["to_test", ["to test", "test", "to try", "try", "to sample", "tested"]],
   ["to_test", ["wishlist", "wish", "want", "i want", "wanted", "to buy", "watch list"]],
   ["archived", ["archived", "had", "i had", "finished", "used up", "empty", "sold", "swapped"]],
 ]);
 
 export const findBoolean = createSpellingLookup<boolean>([
-  [
-    true,
-    ["yes", "y", "true", "1", "x", "*", "✓", "✔", "✅", "★", "⭐", "♥", "❤️", "ja", "oui", "si"],
-  ],
-  [false, ["no", "n", "false", "0", "nein", "non"]],
+  [true, TRUE_SPELLINGS],
+  [false, FALSE_SPELLINGS],
 ]);
 
 export const findColor = createSpellingLookup<FragranceColor>(

@@ -9,11 +9,13 @@ const PATTERN_BY_SEPARATOR: Record<DecimalSeparator, RegExp> = {
   ",": /^(-?)(\d*|[1-9]\d{0,2}(?:[. '’]\d{3})+)(?:,(\d*))?$/,
 };
 
+const ARABIC_INDIC_ZERO = 0x0660;
+
 /** Converts full-width and Arabic-Indic digits and separators, and special spaces, to ASCII. */
 const toAsciiDigits = (text: string): string =>
   text
     .normalize("NFKC")
-    .replace(/[٠-٩۰-۹]/g, (digit) => String(digit.charCodeAt(0) % 16))
+    .replace(/[\u0660-\u0669]/g, (digit) => String(digit.charCodeAt(0) - ARABIC_INDIC_ZERO))
     .replace("٫", ".");
 
 const parseWithSeparator = (text: string, separator: DecimalSeparator): number | null => {
@@ -29,32 +31,29 @@ const parseWithSeparator = (text: string, separator: DecimalSeparator): number |
 /**
  * Parses a number written with either decimal separator and optional digit grouping.
  *
- * `preferredSeparator` decides text that is valid with both separators. Without it, "1,250" is
- * 1250, as in US English, and "1.250" is ambiguous.
+ * Text that is valid with both separators is read as thousands unless it uses `usualSeparator`, in
+ * which case it is ambiguous. By default, "1,250" is 1250 and "1.250" is ambiguous.
  */
 export const parseDecimal = (
   text: string,
-  preferredSeparator?: DecimalSeparator,
+  usualSeparator: DecimalSeparator = ".",
 ): ParsedDecimal => {
   const pointValue = parseWithSeparator(text, ".");
   const commaValue = parseWithSeparator(text, ",");
   if (pointValue === null || commaValue === null || pointValue === commaValue) {
     return pointValue ?? commaValue ?? "invalid";
   }
-  if (preferredSeparator === undefined && text.includes(".")) {
+  if (text.includes(usualSeparator)) {
     return "ambiguous";
   }
-  return preferredSeparator === "," ? commaValue : pointValue;
+  return usualSeparator === "," ? commaValue : pointValue;
 };
 
-/** Returns the decimal separator of `texts`, or undefined if they show neither or both. */
-export const detectDecimalSeparator = (texts: readonly string[]): DecimalSeparator | undefined => {
+/** Returns a comma if that is the only decimal separator in `texts`, as in "89,50" or "120,-". */
+export const detectDecimalSeparator = (texts: readonly string[]): DecimalSeparator => {
   const hasDecimalPoint = texts.some((text) => /\d\.\d{1,2}(?![\d.,])/.test(text));
-  const hasDecimalComma = texts.some((text) => /\d,\d{1,2}(?![\d.,])/.test(text));
-  if (hasDecimalPoint === hasDecimalComma) {
-    return undefined;
-  }
-  return hasDecimalComma ? "," : ".";
+  const hasDecimalComma = texts.some((text) => /\d,(?:\d{1,2}|[-–])(?![\d.,])/.test(text));
+  return hasDecimalComma && !hasDecimalPoint ? "," : ".";
 };
 
 export const roundDecimal = (value: number, fractionDigitCount: number): number => {

@@ -22,7 +22,7 @@ const padNumber = (value: number, digitCount: number): string =>
 export const buildLocalMonth = (year: number, monthNumber: number): LocalMonth =>
   `${padNumber(year, 4)}-${padNumber(monthNumber, 2)}`;
 
-export const buildLocalDate = (month: LocalMonth, dayNumber: number): LocalDate =>
+const buildLocalDate = (month: LocalMonth, dayNumber: number): LocalDate =>
   `${month}-${padNumber(dayNumber, 2)}`;
 
 /** Returns the date of `instant` in the device's time zone. */

@@ -25,6 +25,10 @@ describe("createSearchMatcher", () => {
     expect(isMatch("pepper vale cedar", "Cedar Dusk", "Nord & Vale", "Black pepper")).toBe(true);
   });
 
+  it("does not split a word at an apostrophe", () => {
+    expect(isMatch("d'or", "Cedar Dusk", "Nord & Vale")).toBe(false);
+  });
+
   it("requires every word", () => {
     expect(isMatch("cedar rose", "Cedar Dusk")).toBe(false);
   });

@@ -15,6 +15,7 @@ export const buildSearchText = (fields: readonly string[]): string => {
  */
 export const createSearchMatcher = (query: string): ((searchText: string) => boolean) => {
   const foldedQuery = foldText(query);
-  const terms: string[] = foldedQuery.match(/\p{L}+|\p{N}+/gu) ?? foldedQuery.match(/\S+/g) ?? [];
+  const words = foldedQuery.replace(/['’]/g, "").match(/\p{L}+|\p{N}+/gu);
+  const terms: string[] = words ?? foldedQuery.match(/\S+/g) ?? [];
   return (searchText) => terms.every((term) => searchText.includes(term));
 };

@@ -11,7 +11,7 @@ export type RankingName = "rotation" | "stale" | "costPerWear" | "mostWorn" | "l
 
 export type TabParams = {
   Today: undefined;
-  /** Without `month`, History follows the current month. */
+  /** Without `month` or `selectedDate`, History follows the current month. */
   History: { month?: LocalMonth; selectedDate?: LocalDate; filter?: WearFilter } | undefined;
   Collection: undefined;
   Insights: undefined;

@@ -11,7 +11,7 @@ const EXPORT_DIRECTORY = "exports";
 /** An Android share target can read an export long after the share sheet has closed. */
 const EXPORT_RETENTION_MS = millisecondsInDay;
 
-export interface TemporaryDirectory {
+interface TemporaryDirectory {
   uri: string;
   getChildUri: (relativePath: string) => string;
 }

@@ -1,11 +1,7 @@
 import { createMemoryFiles } from "@dev/standIns/memoryFiles";
 import { buildDiary, cedar } from "@test/support/builders";
-import {
-  createFakeServices,
-  encodeText,
-  openTestStore,
-  throwStorageError,
-} from "@test/support/fakeServices";
+import { createFakeServices, encodeText, openTestStore } from "@test/support/fakeServices";
+import { throwInjectedFailure } from "@test/support/injectedFailure";
 
 import { openDiaryStore } from "./diaryStore";
 
@@ -29,7 +25,7 @@ describe("openDiaryStore", () => {
 
   it("deletes no photo when the diary fails to load", () => {
     const services = createFakeServices(diaryWithPhoto);
-    jest.spyOn(services.repository, "loadDiary").mockImplementation(throwStorageError);
+    jest.spyOn(services.repository, "loadDiary").mockImplementation(throwInjectedFailure);
 
     expect(() => openDiaryStore(services)).toThrow("Injected");
     expect(services.listFileUris()).toHaveLength(1);
@@ -37,8 +33,7 @@ describe("openDiaryStore", () => {
 
   it("opens when the cleanup fails", () => {
     const services = createFakeServices(diaryWithPhoto);
-    jest.spyOn(services.files, "listEntryNames").mockImplementation(throwStorageError);
-    jest.spyOn(console, "warn").mockImplementation();
+    jest.spyOn(services.files, "listEntryNames").mockImplementation(throwInjectedFailure);
 
     expect(openDiaryStore(services).diary.get().fragrances).toHaveLength(1);
   });

@@ -13,7 +13,7 @@ import { useToday } from "./useToday";
 
 export type { ImportPlan, RowNotice };
 
-export interface CsvColumn {
+interface CsvColumn {
   columnIndex: number;
   header: string;
   /** The first non-empty cell. */

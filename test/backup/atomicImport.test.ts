@@ -1,12 +1,10 @@
+import { inspect } from "node:util";
+
 import { openDiaryStore } from "@/store/diaryStore";
 import { createSqlJsRepository } from "@dev/standIns/sqlJsRepository";
 import { buildDiary, buildWear, cedar, fig, iris } from "@test/support/builders";
-import {
-  createFakeServices,
-  exportBackupBytes,
-  openTestStore,
-  throwStorageError,
-} from "@test/support/fakeServices";
+import { createFakeServices, exportBackupBytes, openTestStore } from "@test/support/fakeServices";
+import { INJECTED_FAILURE_MESSAGE, throwInjectedFailure } from "@test/support/injectedFailure";
 import { openSqlJsClient } from "@test/support/sqlite";
 
 const oldDiary = buildDiary({
@@ -32,6 +30,22 @@ const FILE_METHOD_NAMES = [
   "deleteDirectory",
 ];
 
+/** Resolves to whether the backup was restored. Rethrows any error that was not injected. */
+const importPickedBackup = async (actions) => {
+  try {
+    const result = await actions.pickBackup();
+    if (result.status === "staged") {
+      await actions.restoreBackup(result.backup);
+    }
+    return result.status === "staged";
+  } catch (error) {
+    if (!inspect(error).includes(INJECTED_FAILURE_MESSAGE)) {
+      throw error;
+    }
+    return false;
+  }
+};
+
 /** Imports `newDiary` over `oldDiary`, failing the file, zip or SQL call at `failingCallIndex`. */
 const runImport = async (failingCallIndex) => {
   const client = await openSqlJsClient();
@@ -43,7 +57,7 @@ const runImport = async (failingCallIndex) => {
     const method = target[methodName].bind(target);
     return jest.spyOn(target, methodName).mockImplementation((...values) => {
       callCount += 1;
-      return callCount - 1 === failingCallIndex ? throwStorageError() : method(...values);
+      return callCount - 1 === failingCallIndex ? throwInjectedFailure() : method(...values);
     });
   };
   const spies = [
@@ -53,15 +67,12 @@ const runImport = async (failingCallIndex) => {
     injectFailure(client, "prepare"),
   ];
 
-  const [outcome] = await Promise.allSettled([
-    actions.pickBackup().then((result) => actions.restoreBackup(result.backup)),
-  ]);
+  const hasSucceeded = await importPickedBackup(actions);
   spies.forEach((spy) => spy.mockRestore());
-  return { services, callCount, hasSucceeded: outcome.status === "fulfilled" };
+  return { services, callCount, hasSucceeded };
 };
 
 const runImportFailingEachCall = async () => {
-  jest.spyOn(console, "warn").mockImplementation();
   const { callCount } = await runImport(-1);
   const runs = [];
   for (let callIndex = 0; callIndex < callCount; callIndex += 1) {

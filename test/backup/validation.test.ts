@@ -1,6 +1,6 @@
 import { unzipSync, zipSync } from "fflate";
 
-import { serializeBackupData } from "@/backup/backupData";
+import { parseBackupData, serializeBackupData } from "@/backup/backupData";
 import { buildCombination, buildDiary, buildWear, cedar, fig, iris } from "@test/support/builders";
 import { encodeText, exportBackupBytes, openTestStore } from "@test/support/fakeServices";
 
@@ -52,10 +52,8 @@ describe("a backup is accepted", () => {
     });
   });
 
-  it("with a byte-order mark", async () => {
-    const bytes = zipSync({ "data.json": encodeText(`\uFEFF${serializeBackupData(diary)}`) });
-
-    expect((await pickBackup(bytes)).result?.status).toBe("staged");
+  it("with a byte-order mark", () => {
+    expect(parseBackupData(`\uFEFF${serializeBackupData(diary)}`)).toEqual(diary);
   });
 
   it("with a wear dated tomorrow", async () => {
@@ -117,15 +115,25 @@ describe("a backup is malformed", () => {
   ])("when it %s", async (_description, bytes) => {
     expect((await pickBackup(bytes)).result).toEqual({ status: "malformed" });
   });
+});
 
-  it("and leaves no file behind", async () => {
+describe("a failed validation", () => {
+  it("distinguishes a failed extraction from a malformed file", async () => {
+    const { services, actions } = openTestStore();
+    services.queueDocument(buildEditedZip());
+    jest.spyOn(services.zip, "extractArchive").mockRejectedValue(new Error("ENOSPC"));
+
+    expect(await actions.pickBackup()).toEqual({ status: "extractionFailed" });
+  });
+
+  it("deletes its staging files", async () => {
     const { services } = await pickBackup(zipSync({ "data.json": encodeText("{") }));
 
     expect(services.listFileUris()).toEqual([]);
   });
 });
 
-describe("a backup is refused", () => {
+describe("a backup is rejected", () => {
   it("with a newer schemaVersion, whatever its shape", async () => {
     const bytes = zipSync({ "data.json": encodeText('{"schemaVersion": 2}') });
 

@@ -7,6 +7,10 @@ describe("a cell", () => {
   it.each([
     ["Size (oz)", "3.4", { sizeMl: 100 }],
     ["Price", "N/A", { price: null }],
+    ["Size;Price", "3.4 oz;1.250,- €", { price: 1250 }],
+    ["Size;Price", "7,5;$1,250", { price: 1250 }],
+    ["Price (per ml);Cost", "1.20;120", { price: 120 }],
+    ["Owned", "FALSE", { status: "to_test" }],
     ["Price", "89.49999999999", { price: 89.5 }],
     ["Favourite", "x", { favorite: true }],
     ["Notes", "N/A", { notesText: "N/A" }],
@@ -28,6 +32,21 @@ describe("a cell", () => {
   ])("under %j with %j is listed as adjusted", async (header, cell, expectedMessage) => {
     expect((await planCell(header, cell)).adjustedRows).toMatchObject([
       { messages: [expectedMessage] },
+    ]);
+  });
+
+  it.each(["Had", "Sold", "Finished"])(
+    "with the status %j archives the fragrance",
+    async (cell) => {
+      expect((await planCell("Status", cell)).addedFragrances).toMatchObject([
+        { isArchived: true },
+      ]);
+    },
+  );
+
+  it("with notes over 2,000 characters is listed as adjusted", async () => {
+    expect((await planCell("Notes", "x".repeat(2001))).adjustedRows).toMatchObject([
+      { messages: ["Notes are cut to 2,000 characters"] },
     ]);
   });
 

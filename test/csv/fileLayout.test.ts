@@ -64,6 +64,18 @@ describe("a file's layout", () => {
     });
   });
 
+  it("reports an unknown header, and does not mistake a later value for it", async () => {
+    const { skippedRows } = await planCsvImport("Title,Category\nCedar,Designer");
+
+    expect(skippedRows[0]).toMatchObject({ rowNumber: 1, messages: ["Read as the column names"] });
+  });
+
+  it("reports a row of several cells above the header", async () => {
+    const { skippedRows } = await planCsvImport("Fig,Casa\nName,House\nCedar,Nord");
+
+    expect(skippedRows).toMatchObject([{ rowNumber: 1, messages: ["Above the column names"] }]);
+  });
+
   it("is accepted with exactly 20,000 rows", async () => {
     expect((await pickCsvFile(`Name\n${"Cedar\n".repeat(20_000)}`))?.status).toBe("parsed");
   });

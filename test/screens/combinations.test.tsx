@@ -11,7 +11,7 @@ import {
   typeText,
 } from "@test/support/app";
 import { buildCombination, buildDiary, buildWear, cedar, fig, iris } from "@test/support/builders";
-import { throwStorageError } from "@test/support/fakeServices";
+import { throwInjectedFailure } from "@test/support/injectedFailure";
 
 const wear = buildWear({
   fragrances: [cedar, fig],
@@ -67,7 +67,7 @@ describe("Save as combination", () => {
 
   it("keeps its dialog open after a failed write", async () => {
     const { repository } = await renderApp(buildDiary());
-    jest.spyOn(repository, "commitChanges").mockImplementation(throwStorageError);
+    jest.spyOn(repository, "commitChanges").mockImplementation(throwInjectedFailure);
     await startWear("Cedar Dusk", "Fig Terrace");
 
     await pressButton("Save as combination", "Save combination");
@@ -82,6 +82,15 @@ describe("Save as combination", () => {
     await pressButton("Open existing");
 
     expect(getButton("Orchard, Cedar Dusk + Fig Terrace, Worn 1 time")).toBeVisible();
+  });
+
+  it("can apply the existing combination", async () => {
+    await renderApp(diary);
+    await startWear("Fig Terrace", "Cedar Dusk");
+
+    await pressButton("Open existing", "Apply this combination");
+
+    expect(screen.getByLabelText("5 sprays of Fig Terrace")).toBeVisible();
   });
 
   it("is offered on Wear Detail for an unsaved layering", async () => {
@@ -163,14 +172,16 @@ describe("Combinations", () => {
 });
 
 describe("See wears", () => {
-  it("shows the averages, the last wear and each note", async () => {
+  it.each([
+    ["the average ratings", "4.0"],
+    ["when it was last worn", "Today"],
+    ["each wear's note", "Green and dry"],
+  ])("shows %s", async (_description, expectedText) => {
     await openCombinations();
 
     await pressButton("Options for Orchard", "See wears");
 
-    expect(screen.getByLabelText("Overall: 4.0")).toBeVisible();
-    expect(screen.getByLabelText("Last worn: Today")).toBeVisible();
-    expect(screen.getByText("Green and dry")).toBeVisible();
+    expect(screen.getByText(expectedText)).toBeVisible();
   });
 
   it("updates when a wear is deleted", async () => {

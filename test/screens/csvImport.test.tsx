@@ -2,8 +2,9 @@ import { screen } from "@testing-library/react-native";
 
 import { getButton, listButtonLabels, openTab, pressButton, renderApp } from "@test/support/app";
 import { buildDiary } from "@test/support/builders";
-import { encodeText, throwStorageError } from "@test/support/fakeServices";
+import { encodeText } from "@test/support/fakeServices";
 import { readFixture } from "@test/support/fixtures";
+import { throwInjectedFailure } from "@test/support/injectedFailure";
 
 const reviewFile = async (bytes, diary?) => {
   const services = await renderApp(diary);
@@ -59,7 +60,7 @@ describe("the CSV review", () => {
 
   it("stays open after a failed write", async () => {
     const { repository } = await reviewFile(readFixture("csv/collection-typed.csv"));
-    jest.spyOn(repository, "commitChanges").mockImplementation(throwStorageError);
+    jest.spyOn(repository, "commitChanges").mockImplementation(throwInjectedFailure);
 
     await pressButton("Add 3 fragrances");
 

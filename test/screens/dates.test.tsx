@@ -33,6 +33,18 @@ describe("the current date", () => {
   });
 });
 
+describe("a day selected in History", () => {
+  it("keeps its month displayed after the month ends", async () => {
+    await renderApp(buildDiary({ wears: [buildWear()] }));
+    await openTab("History");
+    await pressButton(/January 9:/);
+
+    await resumeAppAt("2027-02-01T08:00");
+
+    expect(getButton(/January 9:/)).toBeSelected();
+  });
+});
+
 describe("a wear's date", () => {
   it("is kept, with the note, when midnight passes in the editor", async () => {
     setLocalTime("2027-01-09T23:58");

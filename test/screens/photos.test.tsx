@@ -3,7 +3,8 @@ import { openSettings } from "expo-linking";
 
 import { openFragrance, pressButton, renderApp } from "@test/support/app";
 import { buildDiary, cedar } from "@test/support/builders";
-import { encodeText, PICKED_PHOTO_BYTES, throwStorageError } from "@test/support/fakeServices";
+import { encodeText, PICKED_PHOTO_BYTES } from "@test/support/fakeServices";
+import { throwInjectedFailure } from "@test/support/injectedFailure";
 
 jest.mock("expo-linking", () => ({ openSettings: jest.fn() }));
 
@@ -51,7 +52,7 @@ describe("a fragrance's photo", () => {
 
   it("is kept when saving its replacement fails", async () => {
     const services = await openEditorWithPhoto();
-    jest.spyOn(services.repository, "commitChanges").mockImplementation(throwStorageError);
+    jest.spyOn(services.repository, "commitChanges").mockImplementation(throwInjectedFailure);
 
     await pressButton("Choose photo", "Save", "Cancel", "Discard");
 
@@ -60,7 +61,7 @@ describe("a fragrance's photo", () => {
 
   it("is replaced when a failed save is repeated", async () => {
     const services = await openEditorWithPhoto();
-    jest.spyOn(services.repository, "commitChanges").mockImplementationOnce(throwStorageError);
+    jest.spyOn(services.repository, "commitChanges").mockImplementationOnce(throwInjectedFailure);
 
     await pressButton("Choose photo", "Save", "Save");
 
@@ -107,7 +108,7 @@ describe("picking a photo", () => {
 
   it("reports a camera that cannot open", async () => {
     const { photos } = await openEditorWithPhoto();
-    photos.pickPhoto.mockRejectedValue(new Error("No camera app"));
+    photos.pickPhoto.mockImplementation(throwInjectedFailure);
 
     await pressButton("Take photo");
 

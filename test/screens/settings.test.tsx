@@ -7,6 +7,7 @@ import { EMPTY_DIARY } from "@/domain/model/diary";
 import { getButton, pressButton, renderApp, typeText } from "@test/support/app";
 import { buildDiary, buildWear, cedar } from "@test/support/builders";
 import { encodeText, exportBackupBytes } from "@test/support/fakeServices";
+import { throwInjectedFailure } from "@test/support/injectedFailure";
 
 const diary = buildDiary({
   fragrances: [{ ...cedar, photoUri: "photos/cedar.jpg" }],
@@ -76,7 +77,7 @@ describe("an export", () => {
 
   it("reports a failure", async () => {
     const { zip } = await openSettings();
-    jest.spyOn(zip, "zipDirectory").mockRejectedValue(new Error("Disk full"));
+    jest.spyOn(zip, "zipDirectory").mockImplementation(throwInjectedFailure);
 
     await pressButton("Export backup", ...SHARE_BUTTONS);
 

@@ -3,7 +3,8 @@ import { screen } from "@testing-library/react-native";
 import { UnsupportedSchemaVersionError } from "@/domain/model/schemaVersion";
 import { pressButton, renderAppWith } from "@test/support/app";
 import { buildDiary, buildWear, cedar } from "@test/support/builders";
-import { createFakeServices, throwStorageError } from "@test/support/fakeServices";
+import { createFakeServices } from "@test/support/fakeServices";
+import { throwInjectedFailure } from "@test/support/injectedFailure";
 
 describe("start-up", () => {
   it("opens on Retry after the database failed to open", async () => {
@@ -29,13 +30,12 @@ describe("start-up", () => {
 
 describe("the error boundary", () => {
   it("renders the app again on Retry", async () => {
-    jest.spyOn(console, "error").mockImplementation();
     const services = createFakeServices(
       buildDiary({ fragrances: [{ ...cedar, photoUri: "photos/a.jpg" }], wears: [buildWear()] }),
     );
     const getImageSource = jest
       .spyOn(services.photos, "getImageSource")
-      .mockImplementation(throwStorageError);
+      .mockImplementation(throwInjectedFailure);
     await renderAppWith(async () => services);
     expect(screen.getByText("Something went wrong")).toBeVisible();
 

@@ -2,7 +2,7 @@ import { fireEvent, screen } from "@testing-library/react-native";
 
 import { getButton, listButtonLabels, pressButton, pressRole, renderApp } from "@test/support/app";
 import { buildDiary, buildFragrance, buildWear, cedar, fig } from "@test/support/builders";
-import { throwStorageError } from "@test/support/fakeServices";
+import { throwInjectedFailure } from "@test/support/injectedFailure";
 
 const diaryWithYesterday = buildDiary({
   wears: [buildWear({ date: "2027-01-08", fragrances: [fig, cedar], sprays: [1, 5], overall: 5 })],
@@ -33,9 +33,20 @@ describe("Wear again", () => {
     expect(repository.loadDiary()).toEqual(diaryWithYesterday);
   });
 
+  it("ignores the second press of a double tap", async () => {
+    const wears = [cedar, fig].map((fragrance) =>
+      buildWear({ date: "2027-01-08", fragrances: [fragrance] }),
+    );
+    const { repository } = await renderApp(buildDiary({ wears }));
+
+    await pressButton("Wear Cedar Dusk again", "Wear Fig Terrace again");
+
+    expect(repository.loadDiary().wears).toHaveLength(3);
+  });
+
   it("reports a failed write", async () => {
     const { repository } = await renderApp(diaryWithYesterday);
-    jest.spyOn(repository, "commitChanges").mockImplementation(throwStorageError);
+    jest.spyOn(repository, "commitChanges").mockImplementation(throwInjectedFailure);
 
     await pressButton("Wear Fig Terrace + Cedar Dusk again");
 

@@ -13,7 +13,7 @@ import {
   typeText,
 } from "@test/support/app";
 import { buildDiary, buildWear, cedar, fig } from "@test/support/builders";
-import { throwStorageError } from "@test/support/fakeServices";
+import { throwInjectedFailure } from "@test/support/injectedFailure";
 
 const listSlotNames = () =>
   listButtonLabels(/^Options for/).map((label) => label.replace("Options for ", ""));
@@ -70,7 +70,7 @@ describe("saving a wear", () => {
 
   it("keeps the form after a failed write, so that it can be saved again", async () => {
     const { repository } = await renderApp(buildDiary());
-    jest.spyOn(repository, "commitChanges").mockImplementationOnce(throwStorageError);
+    jest.spyOn(repository, "commitChanges").mockImplementationOnce(throwInjectedFailure);
     await startWear("Cedar Dusk");
     await typeText("Note", "Keep this");
 
@@ -144,6 +144,15 @@ describe("a slot", () => {
     await pressButton("Options for Fig Terrace", ...buttonNames);
 
     expect(listSlotNames()).toEqual(expectedNames);
+  });
+
+  it("moves down", async () => {
+    await renderApp(buildDiary());
+    await startWear("Cedar Dusk", "Fig Terrace");
+
+    await pressButton("Options for Cedar Dusk", "Move down");
+
+    expect(listSlotNames()).toEqual(["Fig Terrace", "Cedar Dusk"]);
   });
 
   it.each([

@@ -1,13 +1,28 @@
+import { readdirSync, readFileSync } from "node:fs";
+
+import migrationBundle from "@/db/migrations/bundle.json";
 import { SCHEMA_VERSION, UnsupportedSchemaVersionError } from "@/domain/model/schemaVersion";
 import { createSqlJsRepository } from "@dev/standIns/sqlJsRepository";
 import { buildDiary, buildWear, cedar, fig, iris } from "@test/support/builders";
 import { openTestStore } from "@test/support/fakeServices";
 import { openSqlJsClient } from "@test/support/sqlite";
 
+const MIGRATIONS_DIRECTORY = "src/db/migrations";
+
 const openDatabase = async (diary?) => {
   const client = await openSqlJsClient();
   return { client, ...openTestStore(diary, await createSqlJsRepository(client)) };
 };
+
+describe("the migration bundle", () => {
+  it("holds the current text of every SQL file", () => {
+    const sqlTexts = readdirSync(MIGRATIONS_DIRECTORY)
+      .filter((fileName) => fileName.endsWith(".sql"))
+      .map((fileName) => readFileSync(`${MIGRATIONS_DIRECTORY}/${fileName}`, "utf8"));
+
+    expect(Object.values(migrationBundle.migrations)).toEqual(sqlTexts);
+  });
+});
 
 describe("the SQLite database", () => {
   it("is migrated to SCHEMA_VERSION", async () => {

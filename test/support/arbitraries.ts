@@ -23,7 +23,7 @@ const SPECIAL_FRAGMENTS = [
   "Гоша 🌹",
 ];
 
-export const textArbitrary = fc.string({
+const textArbitrary = fc.string({
   unit: fc.oneof(
     fc.constantFrom(...SPECIAL_FRAGMENTS),
     fc.string({ unit: "grapheme", minLength: 1, maxLength: 1 }),

@@ -11,16 +11,12 @@ export const PICKED_PHOTO_BYTES = Uint8Array.of(0xff, 0xd8, 0xff, 0x01);
 
 export const encodeText = (text: string) => Uint8Array.from(Buffer.from(text));
 
-export const throwStorageError = (): never => {
-  throw new Error("Injected storage failure");
-};
-
 /** Returns in-memory services that hold `diary`, with a distinct file for each of its photos. */
 export const createFakeServices = (
   diary: Diary = EMPTY_DIARY,
   repository = createMemoryRepository(),
-  files = createMemoryFiles(),
 ) => {
+  const files = createMemoryFiles();
   repository.replaceDiary(diary);
   for (const photoUri of listPhotoUris(diary)) {
     files.writeBytes(files.getDocumentUri(photoUri), encodeText(`JPEG of ${photoUri}`));
@@ -76,8 +72,6 @@ export const createFakeServices = (
     },
   };
 };
-
-export type FakeServices = ReturnType<typeof createFakeServices>;
 
 export const openTestStore = (...serviceArguments: Parameters<typeof createFakeServices>) => {
   const services = createFakeServices(...serviceArguments);

@@ -2,6 +2,7 @@ import "react-native-gesture-handler/jestSetup";
 import { format } from "node:util";
 
 import { TODAY } from "./builders";
+import { INJECTED_FAILURE_MESSAGE } from "./injectedFailure";
 
 declare global {
   function setTimeZone(timeZone: string): void;
@@ -43,9 +44,10 @@ beforeEach(() => {
   }
 });
 
-// A test that expects a warning replaces this spy's implementation.
 afterEach(() => {
-  const messages = consoleMessages.splice(0);
+  const messages = consoleMessages
+    .splice(0)
+    .filter((message) => !message.includes(INJECTED_FAILURE_MESSAGE));
   if (messages.length > 0) {
     throw new Error(`Unexpected console output:\n${messages.join("\n")}`);
   }

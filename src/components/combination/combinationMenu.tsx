@@ -1,10 +1,10 @@
 import { type ReactNode, useState } from "react";
 
 import { PromptDialog } from "@/components/form/promptDialog";
+import { attemptWrite } from "@/components/ui/actionFailure";
 import { ConfirmDialog } from "@/components/ui/confirmDialog";
 import { IconButton } from "@/components/ui/iconButton";
 import { type MenuItem, MenuSheet } from "@/components/ui/menuSheet";
-import { attemptWrite } from "@/components/ui/writeFailure";
 import { type Combination, combinationSchema } from "@/domain/model/combination";
 import { useDiaryActions } from "@/store/hooks";
 

@@ -3,10 +3,10 @@ import { type ReactNode, useState } from "react";
 import type { TextInputProps } from "react-native";
 import { z } from "zod";
 
+import { logFailure, WRITE_FAILURE_MESSAGE } from "@/components/ui/actionFailure";
 import { Button } from "@/components/ui/button";
 import { Chip, ChipGroup } from "@/components/ui/chip";
 import { Dialog } from "@/components/ui/dialog";
-import { WRITE_FAILURE_MESSAGE } from "@/components/ui/writeFailure";
 
 import { useAppForm } from "./appForm";
 import { FieldError } from "./fieldError";
@@ -46,7 +46,8 @@ export const PromptDialog = <Value,>({
     try {
       onSubmit(schema.parse(text));
       onClose();
-    } catch {
+    } catch (error) {
+      logFailure(error);
       setHasWriteFailed(true);
     }
   };

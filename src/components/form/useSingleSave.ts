@@ -1,7 +1,7 @@
 import { useRef } from "react";
 
+import { reportFailure } from "@/components/ui/actionFailure";
 import { playLightHaptic } from "@/components/ui/haptics";
-import { showWriteFailure } from "@/components/ui/writeFailure";
 
 interface SingleSave {
   /** Runs `save`, then `onSaved`. Later calls are ignored unless `save` fails, which shows a toast. */
@@ -25,9 +25,9 @@ export const useSingleSave = (): SingleSave => {
     let result;
     try {
       result = await save();
-    } catch {
+    } catch (error) {
       statusRef.current = "unsaved";
-      showWriteFailure();
+      reportFailure(error);
       return;
     }
     statusRef.current = "saved";

@@ -1,5 +1,5 @@
 /** The paths of one bottle drawing, in a 100 × 120 view box. */
-export interface BottleShape {
+interface BottleShape {
   glass: string;
   liquid: string;
   glassHighlight: string;

@@ -13,7 +13,7 @@ interface DuplicateHintProps {
 }
 
 export const DuplicateHint = ({ name, house, fragranceId }: DuplicateHintProps): ReactNode => {
-  // A snapshot, so that the saved fragrance does not match itself while its form slides away.
+  // A snapshot, so that the saved fragrance does not match itself during the exit transition.
   const [fragrances] = useState(useDiary().fragrances);
   const duplicate = findDuplicateFragrance(fragrances, { name, house }, fragranceId);
   if (duplicate === undefined) {

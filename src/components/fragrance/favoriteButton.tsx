@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 
+import { attemptWrite } from "@/components/ui/actionFailure";
 import { ToggleIcon } from "@/components/ui/toggleIcon";
-import { attemptWrite } from "@/components/ui/writeFailure";
 import type { Fragrance } from "@/domain/model/fragrance";
 import { useDiaryActions } from "@/store/hooks";
 

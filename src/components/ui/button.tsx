@@ -7,7 +7,7 @@ import { Icon, type IconName } from "./icon";
 import { Text, type Tone } from "./text";
 import { Touchable } from "./touchable";
 
-export type ButtonVariant = "primary" | "outline" | "destructive";
+type ButtonVariant = "primary" | "outline" | "destructive";
 
 const getButtonClassName = cva(
   "min-h-12.5 flex-row items-center justify-center gap-2 rounded-xl px-4 py-2",

@@ -1,6 +1,6 @@
 import { useRef, useState } from "react";
 
-import { showToast } from "./toast";
+import { reportFailure } from "./actionFailure";
 
 export interface ExclusiveTask<Name extends string> {
   runningTaskName: Name | null;
@@ -21,7 +21,7 @@ export const useExclusiveTask = <Name extends string>(): ExclusiveTask<Name> => 
     isRunningRef.current = true;
     setRunningTaskName(name);
     void task()
-      .catch(() => showToast({ message: failureMessage, isError: true }))
+      .catch((error: unknown) => reportFailure(error, failureMessage))
       .finally(() => {
         isRunningRef.current = false;
         setRunningTaskName(null);

@@ -50,20 +50,20 @@ export type SizeUnit = "ml" | "oz";
 export const roundAmount = (amount: number): number => roundDecimal(amount, 2);
 
 /** Parses a price with an optional currency sign or code. */
-export const parsePrice = (text: string, preferredSeparator?: DecimalSeparator): ParsedDecimal => {
+export const parsePrice = (text: string, usualSeparator?: DecimalSeparator): ParsedDecimal => {
   const numberText = text.trim().replace(CURRENCY_PATTERN, "").replace(ZERO_FRACTION_PATTERN, "");
-  return parseDecimal(numberText, preferredSeparator);
+  return parseDecimal(numberText, usualSeparator);
 };
 
 /** Parses a size in milliliters or fluid ounces. `defaultUnit` applies when `text` has no unit. */
 export const parseSizeMl = (
   text: string,
-  preferredSeparator?: DecimalSeparator,
+  usualSeparator?: DecimalSeparator,
   defaultUnit: SizeUnit = "ml",
 ): ParsedDecimal => {
   const sizeText = DUAL_LABEL_PATTERN.exec(text)?.[1] ?? text.trim();
   const [, numberText = "", unit = defaultUnit] = SIZE_PATTERN.exec(sizeText) ?? [];
-  const size = parseDecimal(numberText, preferredSeparator);
+  const size = parseDecimal(numberText, usualSeparator);
   if (typeof size !== "number" || unit.toLowerCase() === "ml") {
     return size;
   }

@@ -47,7 +47,7 @@ export const tagSchema = createLineSchema(MAX_TAG_LENGTH, "Enter a word or two")
 const ratingSchema = z.int().min(1).max(MAX_RATING).nullable();
 
 /** One fragrance of a wear, as the user enters it. */
-export const wearSlotSchema = z.object({
+const wearSlotSchema = z.object({
   fragranceId: idSchema,
   sprays: z.int().min(MIN_SPRAYS).max(MAX_SPRAYS),
 });

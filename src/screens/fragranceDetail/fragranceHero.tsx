@@ -3,12 +3,12 @@ import { View } from "react-native";
 
 import { FragranceArtwork } from "@/components/fragrance/fragranceArtwork";
 import { getTintColor } from "@/components/fragrance/palette";
+import { attemptWrite } from "@/components/ui/actionFailure";
 import { Badge } from "@/components/ui/badge";
 import { Icon } from "@/components/ui/icon";
 import { NameHeading } from "@/components/ui/nameHeading";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
-import { attemptWrite } from "@/components/ui/writeFailure";
 import {
   FORM_LABELS,
   type Fragrance,

@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
 
+import { attemptWrite } from "@/components/ui/actionFailure";
 import { Button } from "@/components/ui/button";
 import { playLightHaptic } from "@/components/ui/haptics";
 import { Notice } from "@/components/ui/notice";
 import { showToast } from "@/components/ui/toast";
-import { attemptWrite } from "@/components/ui/writeFailure";
 import { type Fragrance, isArchived } from "@/domain/model/fragrance";
 import { MAX_RATING, type Wear } from "@/domain/model/wear";
 import { formatAverageRating, getAverageRating } from "@/domain/queries/ratings";
@@ -16,11 +16,11 @@ const describeTrials = (wears: readonly Wear[]): string => {
     return "You haven't tried this one yet. Log a wear when you do.";
   }
   const average = getAverageRating(wears, "overall");
-  const verdict =
+  const ratingLabel =
     average === null
       ? "not rated yet"
       : `rated ${formatAverageRating(average)} of ${MAX_RATING} overall`;
-  return `Tried ${formatCount(wears.length, "time")}, ${verdict}.`;
+  return `Tried ${formatCount(wears.length, "time")}, ${ratingLabel}.`;
 };
 
 interface StatusNoticeProps {

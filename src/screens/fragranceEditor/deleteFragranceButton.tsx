@@ -2,12 +2,12 @@ import { useNavigation } from "@react-navigation/native";
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 
+import { attemptWrite } from "@/components/ui/actionFailure";
 import { Button } from "@/components/ui/button";
 import { ConfirmDialog } from "@/components/ui/confirmDialog";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { showToast } from "@/components/ui/toast";
-import { attemptWrite } from "@/components/ui/writeFailure";
 import { buildFragranceDeletion } from "@/domain/changes/fragranceChanges";
 import { type Fragrance, isArchived } from "@/domain/model/fragrance";
 import { useDiary, useDiaryActions } from "@/store/hooks";

@@ -18,7 +18,7 @@ import {
   listWearsThroughMonth,
   type WearFilter,
 } from "@/domain/queries/history";
-import { getLaterDate, getMonth } from "@/lib/localDate";
+import { getLaterDate, getMonth, type LocalMonth } from "@/lib/localDate";
 import type { TabScreenProps } from "@/navigation/routes";
 import { useDiary } from "@/store/hooks";
 import { useToday } from "@/store/useToday";
@@ -37,8 +37,8 @@ export const HistoryScreen = ({
   const listRef = useRef<FlashListRef<Wear>>(null);
   useScrollToTop(listRef);
 
-  const month = route.params?.month ?? getMonth(today);
   const selectedDate = route.params?.selectedDate ?? null;
+  const month = getMonth(selectedDate ?? route.params?.month ?? today);
   const filter = route.params?.filter ?? EMPTY_WEAR_FILTER;
 
   // Today's week strip can select a day while this list is scrolled down.
@@ -72,6 +72,12 @@ export const HistoryScreen = ({
     tabNavigation.setParams({ filter: newFilter });
   };
 
+  const showMonth = (newMonth: LocalMonth): void =>
+    tabNavigation.setParams({
+      month: newMonth === getMonth(today) ? undefined : newMonth,
+      selectedDate: undefined,
+    });
+
   const calendar = (
     <View>
       <Calendar
@@ -80,14 +86,9 @@ export const HistoryScreen = ({
         lastDate={getLaterDate(today, latestWear.date)}
         wears={matchingWears}
         selectedDate={selectedDate}
-        onMonthChange={(newMonth) =>
-          tabNavigation.setParams({
-            month: newMonth === getMonth(today) ? undefined : newMonth,
-            selectedDate: undefined,
-          })
-        }
+        onMonthChange={showMonth}
         onDayPress={(date) =>
-          tabNavigation.setParams({ selectedDate: date === selectedDate ? undefined : date })
+          date === selectedDate ? showMonth(month) : tabNavigation.setParams({ selectedDate: date })
         }
       />
       <ListStatus

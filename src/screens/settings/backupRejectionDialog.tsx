@@ -4,22 +4,27 @@ import { Button } from "@/components/ui/button";
 import { Dialog } from "@/components/ui/dialog";
 import type { BackupRejection } from "@/store/actions/backupActions";
 
-const describeRejection = (rejection: BackupRejection): { title: string; advice: string } => {
+const describeRejection = (rejection: BackupRejection): { title: string; message: string } => {
   switch (rejection.status) {
     case "malformed":
       return {
         title: "Backup file not recognised",
-        advice: "Choose a complete .zip file made with “Export backup”.",
+        message: "Choose a complete .zip file made with “Export backup”.",
+      };
+    case "extractionFailed":
+      return {
+        title: "Couldn't unpack this backup",
+        message: "Free some storage and try again. If it still fails, the file may be damaged.",
       };
     case "newerVersion":
       return {
         title: "Update Linger to import this backup",
-        advice: "It was made by a newer version of the app.",
+        message: "It was made by a newer version of the app.",
       };
     case "tooLarge":
       return {
         title: "This backup is too large",
-        advice: `The limit is ${rejection.limitDescription}.`,
+        message: `The limit is ${rejection.limitDescription}.`,
       };
   }
 };
@@ -33,9 +38,9 @@ export const BackupRejectionDialog = ({
   rejection,
   onClose,
 }: BackupRejectionDialogProps): ReactNode => {
-  const { title, advice } = describeRejection(rejection);
+  const { title, message } = describeRejection(rejection);
   return (
-    <Dialog title={title} message={`${advice} Nothing was changed.`} onClose={onClose}>
+    <Dialog title={title} message={`${message} Nothing was changed.`} onClose={onClose}>
       <Button label="OK" onPress={onClose} />
     </Dialog>
   );

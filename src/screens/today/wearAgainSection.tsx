@@ -1,13 +1,13 @@
 import type { ReactNode } from "react";
 
 import { Thumbnail } from "@/components/fragrance/thumbnail";
+import { attemptWrite } from "@/components/ui/actionFailure";
 import { ChipScroller } from "@/components/ui/chip";
 import { playLightHaptic } from "@/components/ui/haptics";
 import { Section } from "@/components/ui/section";
 import { Text } from "@/components/ui/text";
 import { showToast } from "@/components/ui/toast";
 import { Touchable } from "@/components/ui/touchable";
-import { attemptWrite } from "@/components/ui/writeFailure";
 import { buildDefaultWearDetails } from "@/domain/input/wearInput";
 import {
   listRecentFragranceSets,
@@ -16,9 +16,12 @@ import {
 import type { LocalDate } from "@/lib/localDate";
 import { useDiary, useDiaryActions } from "@/store/hooks";
 
+import { useDoubleTapDetector } from "./useDoubleTapDetector";
+
 export const WearAgainSection = ({ today }: { today: LocalDate }): ReactNode => {
   const diary = useDiary();
   const { createWear, deleteWear } = useDiaryActions();
+  const isDoubleTap = useDoubleTapDetector();
   const recentSets = listRecentFragranceSets(diary, today);
 
   const logFragranceSet = ({ label, slots }: RecentFragranceSet): void => {
@@ -28,6 +31,13 @@ export const WearAgainSection = ({ today }: { today: LocalDate }): ReactNode => 
       message: `Logged ${label}`,
       action: { label: "Undo", onPress: () => attemptWrite(() => deleteWear(wear.id)) },
     });
+  };
+
+  const handlePress = (recentSet: RecentFragranceSet): void => {
+    // The next set moves under the finger, so the second press of a double tap would log it.
+    if (!isDoubleTap()) {
+      attemptWrite(() => logFragranceSet(recentSet));
+    }
   };
 
   if (recentSets.length === 0) {
@@ -41,7 +51,7 @@ export const WearAgainSection = ({ today }: { today: LocalDate }): ReactNode => 
             key={recentSet.setKey}
             aria-label={`Wear ${recentSet.label} again`}
             className="flex-row items-center gap-2.5 rounded-2xl border border-border bg-card p-1 pr-3.5"
-            onPress={() => attemptWrite(() => logFragranceSet(recentSet))}
+            onPress={() => handlePress(recentSet)}
           >
             <Thumbnail fragrances={recentSet.fragrances} size={40} />
             <Text variant="label" numberOfLines={1} className="max-w-50">

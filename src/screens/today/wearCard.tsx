@@ -4,11 +4,11 @@ import { View } from "react-native";
 
 import { Banner } from "@/components/fragrance/banner";
 import { FragranceNames } from "@/components/fragrance/fragranceNames";
+import { attemptWrite } from "@/components/ui/actionFailure";
 import { Card } from "@/components/ui/card";
 import { Divider } from "@/components/ui/divider";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
-import { attemptWrite } from "@/components/ui/writeFailure";
 import { RatingRow } from "@/components/wear/ratingRow";
 import { summarizeWear } from "@/components/wear/wearSummary";
 import { joinFragranceNames } from "@/domain/model/fragrance";

@@ -5,13 +5,7 @@ import { View } from "react-native";
 import { DayCell } from "@/components/calendar/dayCell";
 import { WeekdayLabels } from "@/components/calendar/weekdayLabels";
 import { groupFragrancesByDate, listWearsInRange } from "@/domain/queries/history";
-import {
-  DAYS_PER_WEEK,
-  getMonth,
-  getTrailingRange,
-  listDates,
-  type LocalDate,
-} from "@/lib/localDate";
+import { DAYS_PER_WEEK, getTrailingRange, listDates, type LocalDate } from "@/lib/localDate";
 import { useDiary } from "@/store/hooks";
 
 /** The last seven days. An empty day opens the editor, and a filled one opens History. */
@@ -26,7 +20,7 @@ export const WeekStrip = ({ today }: { today: LocalDate }): ReactNode => {
     if (fragrancesByDate.has(date)) {
       navigation.navigate("Tabs", {
         screen: "History",
-        params: { month: getMonth(date), selectedDate: date },
+        params: { selectedDate: date },
       });
     } else {
       navigation.navigate("WearEditor", { prefill: { date } });

@@ -3,10 +3,10 @@ import { type ReactNode, useLayoutEffect } from "react";
 import { ScrollView } from "react-native";
 
 import { DeletedRecordExit } from "@/components/deletedRecordExit";
+import { attemptWrite } from "@/components/ui/actionFailure";
 import { BottomBar } from "@/components/ui/bottomBar";
 import { Button } from "@/components/ui/button";
 import { Text } from "@/components/ui/text";
-import { attemptWrite } from "@/components/ui/writeFailure";
 import { RatingRow } from "@/components/wear/ratingRow";
 import { RatingsCard } from "@/components/wear/ratingsCard";
 import { toWearDetails } from "@/domain/input/wearInput";

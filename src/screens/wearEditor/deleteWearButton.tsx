@@ -1,9 +1,9 @@
 import { type ReactNode, useState } from "react";
 
+import { attemptWrite } from "@/components/ui/actionFailure";
 import { Button } from "@/components/ui/button";
 import { ConfirmDialog } from "@/components/ui/confirmDialog";
 import { showToast } from "@/components/ui/toast";
-import { attemptWrite } from "@/components/ui/writeFailure";
 import { useDiaryActions } from "@/store/hooks";
 
 export const DeleteWearButton = ({ wearId }: { wearId: string }): ReactNode => {

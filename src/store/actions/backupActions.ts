@@ -1,4 +1,8 @@
-import { BackupSizeError, BackupValidationError } from "@/backup/backupErrors";
+import {
+  BackupExtractionError,
+  BackupSizeError,
+  BackupValidationError,
+} from "@/backup/backupErrors";
 import { stageBackup, type StagedBackup, storeBackupPhotos } from "@/backup/importBackup";
 import { EMPTY_DIARY } from "@/domain/model/diary";
 import { UnsupportedSchemaVersionError } from "@/domain/model/schemaVersion";
@@ -12,6 +16,7 @@ export type { StagedBackup };
 /** The reason why a picked file cannot be restored. */
 export type BackupRejection =
   | { status: "malformed" }
+  | { status: "extractionFailed" }
   | { status: "newerVersion" }
   | { status: "tooLarge"; limitDescription: string };
 
@@ -29,6 +34,9 @@ export interface BackupActions {
 const toBackupRejection = (error: unknown): BackupRejection => {
   if (error instanceof BackupValidationError) {
     return { status: "malformed" };
+  }
+  if (error instanceof BackupExtractionError) {
+    return { status: "extractionFailed" };
   }
   if (error instanceof UnsupportedSchemaVersionError) {
     return { status: "newerVersion" };

@@ -1,6 +1,7 @@
 import { toWearDetails } from "@/domain/input/wearInput";
 import { buildCombination, buildDiary, buildWear, cedar, fig } from "@test/support/builders";
-import { openTestStore, throwStorageError } from "@test/support/fakeServices";
+import { openTestStore } from "@test/support/fakeServices";
+import { throwInjectedFailure } from "@test/support/injectedFailure";
 
 const combination = buildCombination([cedar, fig]);
 
@@ -15,7 +16,7 @@ describe("createWear", () => {
 
   it("publishes nothing when the commit fails", () => {
     const { actions, services, getDiary } = openTestStore(buildDiary());
-    jest.spyOn(services.repository, "commitChanges").mockImplementation(throwStorageError);
+    jest.spyOn(services.repository, "commitChanges").mockImplementation(throwInjectedFailure);
 
     expect(() => actions.createWear(toWearDetails(buildWear()))).toThrow("Injected");
     expect(getDiary().wears).toEqual([]);
