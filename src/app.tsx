@@ -1,5 +1,4 @@
 import "./theme.css";
-import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
 import { StatusBar } from "expo-status-bar";
 import type { ReactNode } from "react";
 import { ErrorBoundary } from "react-error-boundary";
@@ -8,6 +7,7 @@ import { KeyboardProvider } from "react-native-keyboard-controller";
 import { RootSiblingParent } from "react-native-root-siblings";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 
+import { SheetProvider } from "@/components/ui/sheetProvider";
 import { RootNavigator } from "@/navigation/rootNavigator";
 import { RenderErrorScreen, StartupErrorScreen } from "@/screens/error/errorScreens";
 import type { AppServices } from "@/services/appServices";
@@ -30,9 +30,9 @@ const AppContent = ({ createServices }: AppProps): ReactNode => {
   return (
     <ErrorBoundary FallbackComponent={RenderErrorScreen}>
       <DiaryStoreContext value={state.store}>
-        <BottomSheetModalProvider>
+        <SheetProvider>
           <RootNavigator />
-        </BottomSheetModalProvider>
+        </SheetProvider>
       </DiaryStoreContext>
     </ErrorBoundary>
   );

@@ -5,7 +5,7 @@ import { MAX_NOTE_LENGTH } from "@/domain/model/fieldSchemas";
 import type { ParsedDecimal } from "@/lib/decimal";
 import type { LocalDate } from "@/lib/localDate";
 import { formatNumber } from "@/lib/numberFormat";
-import { truncateText } from "@/lib/text";
+import { countCharacters, truncateText } from "@/lib/text";
 
 import type { ColumnMapping } from "./columnMapping";
 import { type CsvRow, getCell } from "./csvTable";
@@ -114,7 +114,7 @@ export const readHouse = (context: RowContext): string => {
 
 export const readNotes = (context: RowContext): string => {
   const notes = readText(context, "notesText");
-  if (notes.length > MAX_NOTE_LENGTH) {
+  if (countCharacters(notes) > MAX_NOTE_LENGTH) {
     context.adjustments.push(`Notes are cut to ${formatNumber(MAX_NOTE_LENGTH)} characters`);
   }
   return truncateText(notes, MAX_NOTE_LENGTH);

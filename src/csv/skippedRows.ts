@@ -1,5 +1,5 @@
 import { MAX_NAME_LENGTH } from "@/domain/model/fragrance";
-import { joinDetails } from "@/lib/text";
+import { countCharacters, joinDetails } from "@/lib/text";
 
 import type { ColumnMapping } from "./columnMapping";
 import { countFilledCells, type CsvRow, type CsvTable, getCell } from "./csvTable";
@@ -52,7 +52,7 @@ export const findSkipReason = (
   if (TOTAL_LABEL_PATTERN.test(name) && house === "") {
     return "Looks like a total, not a fragrance";
   }
-  if (name.length > MAX_NAME_LENGTH || house.length > MAX_NAME_LENGTH) {
+  if ([name, house].some((text) => countCharacters(text) > MAX_NAME_LENGTH)) {
     return `Name or house is over ${MAX_NAME_LENGTH} characters`;
   }
   return null;

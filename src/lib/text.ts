@@ -48,12 +48,12 @@ export const foldText = (text: string): string =>
 export const toLookupKey = (text: string): string =>
   foldText(text).replace(/[^\p{L}\p{N}]/gu, "") || text.trim();
 
-/** Cuts `text` to `maxLength` code units without splitting a surrogate pair. */
+/** Counts code points, as zod's length checks do. */
+export const countCharacters = (text: string): number => Array.from(text).length;
+
+/** Cuts `text` to `maxLength` code points. */
 export const truncateText = (text: string, maxLength: number): string =>
-  text
-    .slice(0, maxLength)
-    .replace(/[\uD800-\uDBFF]$/, "")
-    .trimEnd();
+  Array.from(text).slice(0, maxLength).join("").trimEnd();
 
 /** Joins the non-null `parts` with a middle dot. */
 export const joinDetails = (parts: readonly (string | null)[]): string =>

@@ -1,20 +1,31 @@
+import { Portal, PortalProvider } from "@gorhom/portal";
 import { type ReactNode, type Ref, useImperativeHandle, useState } from "react";
 
 interface BottomSheetModalProps {
   ref: Ref<{ present: () => void }>;
   children: ReactNode;
+  onChange: () => void;
 }
 
-/** The real sheet crashes in Jest, and the library's mock renders even before `present()`. */
-const BottomSheetModal = ({ ref, children }: BottomSheetModalProps) => {
+/**
+ * The real sheet crashes in Jest. The library's mock renders inline and before `present()`, so this
+ * one restores the presentation state and the portal.
+ */
+const BottomSheetModal = ({ ref, children, onChange }: BottomSheetModalProps) => {
   const [isPresented, setIsPresented] = useState(false);
-  useImperativeHandle(ref, () => ({ present: () => setIsPresented(true) }));
-  return isPresented ? children : null;
+  useImperativeHandle(ref, () => ({
+    present: () => {
+      setIsPresented(true);
+      onChange();
+    },
+  }));
+  return isPresented && <Portal>{children}</Portal>;
 };
 
 module.exports = {
   ...jest.requireActual("@gorhom/bottom-sheet/mock"),
   BottomSheetModal,
+  BottomSheetModalProvider: PortalProvider,
   // FlashList then uses its default scroll view.
   useBottomSheetScrollableCreator: () => undefined,
 };

@@ -1,6 +1,7 @@
 import type { StandardSchemaV1Issue } from "@tanstack/react-form";
 import { useSelector } from "@tanstack/react-store";
-import type { ReactNode } from "react";
+import { type ReactNode, useEffect } from "react";
+import { AccessibilityInfo } from "react-native";
 
 import { Text } from "@/components/ui/text";
 
@@ -13,9 +14,19 @@ export const useFieldError = (): string | undefined =>
     return issues[0]?.message;
   });
 
-export const FieldError = ({ message }: { message: string | undefined }): ReactNode =>
-  message !== undefined && (
-    <Text role="alert" variant="detail" tone="destructive">
-      {message}
-    </Text>
+export const FieldError = ({ message }: { message: string | undefined }): ReactNode => {
+  // On a phone, the alert role alone announces nothing.
+  useEffect(() => {
+    if (message !== undefined) {
+      AccessibilityInfo.announceForAccessibility(message);
+    }
+  }, [message]);
+
+  return (
+    message !== undefined && (
+      <Text role="alert" variant="detail" tone="destructive">
+        {message}
+      </Text>
+    )
   );
+};

@@ -6,6 +6,7 @@ import { Input, type InputProps } from "@/components/ui/input";
 import { Text } from "@/components/ui/text";
 import { MAX_NOTE_LENGTH } from "@/domain/model/fieldSchemas";
 import { formatNumber } from "@/lib/numberFormat";
+import { countCharacters } from "@/lib/text";
 
 import { FieldError, useFieldError } from "./fieldError";
 import { useFieldContext } from "./formContexts";
@@ -17,7 +18,8 @@ export const NoteField = (inputProps: InputProps): ReactNode => {
   const field = useFieldContext<string>();
   const text = useSelector(field.store, (state) => state.value);
   const errorMessage = useFieldError();
-  const isTooLong = text.length > MAX_NOTE_LENGTH;
+  const characterCount = countCharacters(text);
+  const isTooLong = characterCount > MAX_NOTE_LENGTH;
   return (
     <View className="gap-1.5">
       <Input
@@ -29,11 +31,11 @@ export const NoteField = (inputProps: InputProps): ReactNode => {
         onChangeText={field.handleChange}
         {...inputProps}
       />
-      {text.length >= COUNTER_MIN_LENGTH && (
+      {characterCount >= COUNTER_MIN_LENGTH && (
         <View className="flex-row flex-wrap gap-x-3">
           <FieldError message={errorMessage} />
           <Text variant="detail" tone={isTooLong ? "destructive" : "muted"} className="ml-auto">
-            {formatNumber(text.length)} / {formatNumber(MAX_NOTE_LENGTH)}
+            {formatNumber(characterCount)} / {formatNumber(MAX_NOTE_LENGTH)}
           </Text>
         </View>
       )}

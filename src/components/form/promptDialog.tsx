@@ -1,6 +1,6 @@
 import { revalidateLogic } from "@tanstack/react-form";
-import { type ReactNode, useState } from "react";
-import type { TextInputProps } from "react-native";
+import { type ReactNode, useEffect, useRef, useState } from "react";
+import type { TextInput, TextInputProps } from "react-native";
 import { z } from "zod";
 
 import { logFailure, WRITE_FAILURE_MESSAGE } from "@/components/ui/actionFailure";
@@ -10,6 +10,9 @@ import { Dialog } from "@/components/ui/dialog";
 
 import { useAppForm } from "./appForm";
 import { FieldError } from "./fieldError";
+
+/** `autoFocus` requests the keyboard before Android's dialog window can take the focus. */
+const FOCUS_DELAY_MS = 150;
 
 interface PromptDialogProps<Value> {
   title: string;
@@ -41,6 +44,17 @@ export const PromptDialog = <Value,>({
 }: PromptDialogProps<Value>): ReactNode => {
   // A toast would render behind the modal, so a failed write is reported in the dialog.
   const [hasWriteFailed, setHasWriteFailed] = useState(false);
+
+  const inputRef = useRef<TextInput>(null);
+  const hasPresets = presets !== undefined;
+
+  useEffect(() => {
+    if (hasPresets) {
+      return undefined;
+    }
+    const timeoutId = setTimeout(() => inputRef.current?.focus(), FOCUS_DELAY_MS);
+    return () => clearTimeout(timeoutId);
+  }, [hasPresets]);
 
   const submitText = (text: string): void => {
     try {
@@ -78,7 +92,7 @@ export const PromptDialog = <Value,>({
         {(field) => (
           <field.TextField
             label={label}
-            autoFocus={presets === undefined}
+            ref={inputRef}
             selectTextOnFocus
             enterKeyHint="done"
             onSubmitEditing={submitForm}

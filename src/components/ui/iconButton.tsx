@@ -9,6 +9,7 @@ import { Touchable } from "./touchable";
 interface IconButtonProps {
   icon: IconName;
   label: string;
+  "aria-valuetext"?: string;
   size?: number;
   tone?: Tone;
   disabled?: boolean;

@@ -1,26 +1,16 @@
-import {
-  BottomSheetBackdrop,
-  type BottomSheetBackdropProps,
-  BottomSheetModal,
-  BottomSheetScrollView,
-} from "@gorhom/bottom-sheet";
+import { BottomSheetModal, BottomSheetScrollView } from "@gorhom/bottom-sheet";
 import { createContext, type PropsWithChildren, type ReactNode, useEffect, useRef } from "react";
 import { BackHandler, Keyboard, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { IconButton } from "./iconButton";
 import { SCREEN_PADDING } from "./list";
-import { Text } from "./text";
-import { useThemeColor } from "./theme";
+import { SheetBackdrop, SheetBackground, SheetHandle, SheetHeader } from "./sheetParts";
+import { registerOpenSheet } from "./sheetProvider";
 
-const CORNER_RADIUS = 24;
 const TALL_SNAP_POINTS = ["88%"];
+const DRAG_THRESHOLD: [number, number] = [-8, 8];
 
 export const IsInSheetContext = createContext(false);
-
-const Backdrop = (props: BottomSheetBackdropProps): ReactNode => (
-  <BottomSheetBackdrop {...props} accessible={false} appearsOnIndex={0} disappearsOnIndex={-1} />
-);
 
 interface SheetProps extends PropsWithChildren {
   title: string;
@@ -37,9 +27,11 @@ interface SheetProps extends PropsWithChildren {
  */
 export const Sheet = ({ title, height = "fit", onClose, children }: SheetProps): ReactNode => {
   const modalRef = useRef<BottomSheetModal>(null);
+  const hasAppearedRef = useRef(false);
   const insets = useSafeAreaInsets();
-  const backgroundColor = useThemeColor("card");
-  const handleColor = useThemeColor("border");
+  const isTall = height === "tall";
+
+  useEffect(() => registerOpenSheet(), []);
 
   useEffect(() => {
     Keyboard.dismiss();
@@ -47,14 +39,21 @@ export const Sheet = ({ title, height = "fit", onClose, children }: SheetProps):
     return () => Keyboard.dismiss();
   }, []);
 
-  // The library does not handle Android's Back button.
+  // The library does not handle Android's Back button, and it leaves the portal behind if the sheet
+  // unmounts before it has appeared.
   useEffect(() => {
     const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-      onClose();
+      if (hasAppearedRef.current) {
+        onClose();
+      }
       return true;
     });
     return () => subscription.remove();
   }, [onClose]);
+
+  const markAppeared = (): void => {
+    hasAppearedRef.current = true;
+  };
 
   const handleDismiss = (): void => {
     // An unmounted sheet also reports its dismissal, by which time another sheet can be open.
@@ -68,16 +67,10 @@ export const Sheet = ({ title, height = "fit", onClose, children }: SheetProps):
       <View
         role="dialog"
         aria-label={title}
-        aria-modal
-        className={height === "tall" ? "flex-1" : undefined}
+        className={isTall ? "flex-1" : undefined}
         onAccessibilityEscape={onClose}
       >
-        <View className="flex-row items-center pr-2 pb-2 pl-5">
-          <Text role="heading" variant="title" numberOfLines={2} className="flex-1">
-            {title}
-          </Text>
-          <IconButton icon="close" label="Close" size={24} onPress={onClose} />
-        </View>
+        <SheetHeader title={title} onClose={onClose} />
         {children}
       </View>
     </IsInSheetContext>
@@ -90,16 +83,21 @@ export const Sheet = ({ title, height = "fit", onClose, children }: SheetProps):
       accessible={false}
       stackBehavior="push"
       topInset={insets.top}
-      enableDynamicSizing={height === "fit"}
-      snapPoints={height === "tall" ? TALL_SNAP_POINTS : undefined}
-      keyboardBehavior={height === "tall" ? "extend" : "interactive"}
+      enableDynamicSizing={!isTall}
+      snapPoints={isTall ? TALL_SNAP_POINTS : undefined}
+      keyboardBehavior={isTall ? "extend" : "interactive"}
       keyboardBlurBehavior="restore"
-      backdropComponent={Backdrop}
-      backgroundStyle={{ backgroundColor, borderRadius: CORNER_RADIUS }}
-      handleIndicatorStyle={{ backgroundColor: handleColor, width: 36 }}
+      // On Android, an unrestricted drag gesture cancels horizontal scrolling inside the sheet.
+      activeOffsetY={DRAG_THRESHOLD}
+      failOffsetX={DRAG_THRESHOLD}
+      backdropComponent={SheetBackdrop}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
+      onAnimate={markAppeared}
+      onChange={markAppeared}
       onDismiss={handleDismiss}
     >
-      {height === "tall" ? (
+      {isTall ? (
         content
       ) : (
         <BottomSheetScrollView

@@ -23,13 +23,14 @@ export const Stepper = ({ unit, subject, value, min, max, onChange }: StepperPro
       icon="remove"
       label={`Fewer ${unit}s of ${subject}`}
       size={18}
+      aria-valuetext={String(value)}
       disabled={value <= min}
       onPress={() => onChange(value - 1)}
     />
     <View
       accessible
       aria-label={`${formatCount(value, unit)} of ${subject}`}
-      aria-live="polite"
+
       className="pointer-events-none -mx-2 min-w-9.5 items-center"
     >
       <Text variant="strong">{value}</Text>
@@ -41,6 +42,7 @@ export const Stepper = ({ unit, subject, value, min, max, onChange }: StepperPro
       icon="add"
       label={`More ${unit}s of ${subject}`}
       size={18}
+      aria-valuetext={String(value)}
       disabled={value >= max}
       onPress={() => onChange(value + 1)}
     />

@@ -32,7 +32,7 @@ const AverageRow = ({ label, average, color }: AverageRowProps): ReactNode => {
           {valueLabel}
         </Text>
       ) : (
-        <View className="grow flex-row items-center gap-2">
+        <View className="shrink grow flex-row items-center gap-2">
           <View className="flex-1">
             <ProgressBar fraction={average / MAX_RATING} color={HEX_BY_COLOR[color]} />
           </View>

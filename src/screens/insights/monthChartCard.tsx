@@ -37,7 +37,7 @@ export const MonthChartCard = ({ totals, today }: MonthChartCardProps): ReactNod
           ))}
         </View>
         {selectedTotal && (
-          <Text aria-live="polite" variant="detail" tone="muted" className="pt-2">
+          <Text variant="detail" tone="muted" className="pt-2">
             <Text variant="detail" className="font-sans-semibold">
               {formatMonth(selectedTotal.month, today)}
             </Text>

@@ -27,7 +27,7 @@ export const SettingsScreen = ({ navigation }: StackScreenProps<"Settings">): Re
   );
 
   return (
-    <ScrollView>
+    <ScrollView keyboardShouldPersistTaps="handled">
       <View className="gap-6 px-5 pt-2 pb-6" style={{ marginBottom: insets.bottom }}>
         <LabeledField label="Diary">
           <Card>

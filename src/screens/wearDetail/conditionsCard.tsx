@@ -14,24 +14,26 @@ export const ConditionsCard = ({ wear }: { wear: Wear }): ReactNode => {
     { label: TAG_LABELS.mood, value: wear.mood },
   ];
   return (
-    <Card className="flex-row flex-wrap gap-3 px-4 py-3.5">
-      {conditions.map(({ label, value }) => (
-        <View
-          key={label}
-          accessible
-          aria-label={`${label}: ${value ?? NOT_SET_LABEL}`}
-          className="min-w-[28%] shrink grow"
-        >
-          <Text variant="detail" tone="muted">
-            {label}
-          </Text>
-          {value === null ? (
-            <Text tone="muted">{NOT_SET_LABEL}</Text>
-          ) : (
-            <Text variant="strong">{value}</Text>
-          )}
-        </View>
-      ))}
+    <Card className="px-4 py-3.5">
+      <View className="flex-row flex-wrap gap-3">
+        {conditions.map(({ label, value }) => (
+          <View
+            key={label}
+            accessible
+            aria-label={`${label}: ${value ?? NOT_SET_LABEL}`}
+            className="min-w-[28%] shrink grow"
+          >
+            <Text variant="detail" tone="muted">
+              {label}
+            </Text>
+            {value === null ? (
+              <Text tone="muted">{NOT_SET_LABEL}</Text>
+            ) : (
+              <Text variant="strong">{value}</Text>
+            )}
+          </View>
+        ))}
+      </View>
     </Card>
   );
 };

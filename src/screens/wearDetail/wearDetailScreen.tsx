@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { type ReactNode, useLayoutEffect } from "react";
-import { ScrollView } from "react-native";
+import { ScrollView, View } from "react-native";
 
 import { DeletedRecordExit } from "@/components/deletedRecordExit";
 import { attemptWrite } from "@/components/ui/actionFailure";
@@ -30,7 +30,10 @@ const WearDetail = ({ wear }: { wear: Wear }): ReactNode => {
 
   return (
     <>
-      <ScrollView contentContainerClassName="gap-3 px-5 pt-1 pb-6">
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerClassName="gap-3 px-5 pt-1 pb-6"
+      >
         <WearFragrances wear={wear} />
         <ConditionsCard wear={wear} />
         {wear.note !== "" && (
@@ -50,21 +53,25 @@ const WearDetail = ({ wear }: { wear: Wear }): ReactNode => {
           )}
         />
       </ScrollView>
-      <BottomBar className="flex-row flex-wrap">
-        <Button
-          icon="copy-outline"
-          label="Duplicate"
-          variant="outline"
-          className="min-w-[45%] grow"
-          onPress={() =>
-            navigation.navigate("WearEditor", { prefill: { ...toWearDetails(wear), date: today } })
-          }
-        />
-        <Button
-          label="Edit"
-          className="min-w-[45%] grow"
-          onPress={() => navigation.navigate("WearEditor", { wearId: wear.id })}
-        />
+      <BottomBar>
+        <View className="flex-row flex-wrap gap-3">
+          <Button
+            icon="copy-outline"
+            label="Duplicate"
+            variant="outline"
+            className="min-w-[45%] grow"
+            onPress={() =>
+              navigation.navigate("WearEditor", {
+                prefill: { ...toWearDetails(wear), date: today },
+              })
+            }
+          />
+          <Button
+            label="Edit"
+            className="min-w-[45%] grow"
+            onPress={() => navigation.navigate("WearEditor", { wearId: wear.id })}
+          />
+        </View>
       </BottomBar>
     </>
   );
