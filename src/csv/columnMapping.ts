@@ -5,8 +5,14 @@ import { findConcentration, findForm } from "./spellings";
 /** The column index of each field that has one. */
 export type ColumnMapping = Partial<Record<CsvField, number>>;
 
-const isConcentrationColumn = (cells: readonly string[]): boolean =>
-  cells.filter(findConcentration).length > cells.filter(findForm).length;
+/** A "Type" column holds forms, concentrations, or something else such as scent families. */
+const detectTypeField = (cells: readonly string[]): CsvField | undefined => {
+  const formCount = cells.filter(findForm).length;
+  if (cells.filter(findConcentration).length > formCount) {
+    return "concentration";
+  }
+  return formCount > 0 ? "form" : undefined;
+};
 
 export const matchColumns = (table: CsvTable): ColumnMapping => {
   const matches = table.header.cells
@@ -18,10 +24,11 @@ export const matchColumns = (table: CsvTable): ColumnMapping => {
 
   const mapping: ColumnMapping = {};
   for (const { field, columnIndex } of matches) {
-    // A "Type" column holds forms in some files and concentrations in others.
-    const isConcentration =
-      field === "form" && isConcentrationColumn(listColumnCells(table, columnIndex));
-    mapping[isConcentration ? "concentration" : field] ??= columnIndex;
+    const targetField =
+      field === "form" ? detectTypeField(listColumnCells(table, columnIndex)) : field;
+    if (targetField !== undefined) {
+      mapping[targetField] ??= columnIndex;
+    }
   }
   return mapping;
 };

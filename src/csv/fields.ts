@@ -69,7 +69,18 @@ const HEADER_SYNONYMS: Record<CsvField, readonly string[]> = {
   favorite: ["favorite", "favourite", "fav", "fave"],
   color: ["color", "colour"],
   archived: ["archived"],
-  notesText: ["notes", "note", "comments", "comment", "remarks", "description", "notizen"],
+  notesText: [
+    "notes",
+    "note",
+    "comments",
+    "comment",
+    "remarks",
+    "thoughts",
+    "review",
+    "my review",
+    "description",
+    "notizen",
+  ],
 };
 
 interface HeaderMatch {

@@ -20,6 +20,8 @@ import {
   type RowNotice,
 } from "./skippedRows";
 
+const SIMILAR_ROW_MESSAGE = "Will be added beside the one you already have";
+
 interface ImportOptions {
   mapping: ColumnMapping;
   dateOrder: DateOrder;
@@ -37,6 +39,8 @@ export interface ImportPlan {
   addedFragrances: PlannedFragrance[];
   /** The rows of `addedFragrances` in which a value was replaced or left empty. */
   adjustedRows: RowNotice[];
+  /** The rows of `addedFragrances` with the name and house of a stored fragrance. */
+  similarRows: RowNotice[];
   existingRows: RowNotice[];
   skippedRows: RowNotice[];
 }
@@ -64,9 +68,11 @@ export const planImport = (
   const allocateColor = createColorAllocator(storedFragrances);
   // Each stored fragrance matches one row, so a second identical row is added.
   const unmatchedCounts = countOccurrences(storedFragrances.map(getIdentityKey));
+  const storedNameKeys = new Set(storedFragrances.map(getNameAndHouseKey));
   const plan: ImportPlan = {
     addedFragrances: [],
     adjustedRows: [],
+    similarRows: [],
     existingRows: [],
     skippedRows: listSkippedHeadingRows(table),
   };
@@ -90,6 +96,9 @@ export const planImport = (
 
     const details = fragranceDetailsSchema.parse({ ...values, color: color ?? allocateColor() });
     plan.addedFragrances.push({ rowNumber, details, isArchived });
+    if (storedNameKeys.has(getNameAndHouseKey(values))) {
+      plan.similarRows.push({ rowNumber, title: details.name, messages: [SIMILAR_ROW_MESSAGE] });
+    }
     if (adjustments.length > 0) {
       plan.adjustedRows.push({ rowNumber, title: details.name, messages: adjustments });
     }

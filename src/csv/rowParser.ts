@@ -29,7 +29,8 @@ import {
   findColor,
   findConcentration,
   findForm,
-  findStatus,
+  findNamedPrice,
+  findStatusOrBoolean,
   isEmptyValue,
 } from "./spellings";
 
@@ -69,7 +70,8 @@ const readNameAndConcentration = (
 export const parseRow = (row: CsvRow, format: RowFormat): ParsedRow => {
   const context: RowContext = { row, mapping: format.mapping, adjustments: [] };
   const status =
-    readChoice(context, "status", findStatus, STATUS_LABELS[DEFAULTS.status]) ?? DEFAULTS.status;
+    readChoice(context, "status", findStatusOrBoolean, STATUS_LABELS[DEFAULTS.status]) ??
+    DEFAULTS.status;
   const hasArchivedStatus = status === "archived";
   return {
     values: {
@@ -80,8 +82,11 @@ export const parseRow = (row: CsvRow, format: RowFormat): ParsedRow => {
       sizeMl: readAmount(context, "sizeMl", sizeMlSchema, (cell) =>
         parseSizeMl(cell, format.sizeSeparator, format.sizeUnit),
       ),
-      price: readAmount(context, "price", priceSchema, (cell) =>
-        parsePrice(cell, format.priceSeparator),
+      price: readAmount(
+        context,
+        "price",
+        priceSchema,
+        (cell) => findNamedPrice(cell) ?? parsePrice(cell, format.priceSeparator),
       ),
       purchaseDate: readPurchaseDate(context, format.dateOrder, format.today),
       favorite: readChoice(context, "favorite", findBoolean, "No") ?? false,

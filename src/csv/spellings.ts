@@ -47,12 +47,16 @@ const TRUE_SPELLINGS = [
 ];
 const FALSE_SPELLINGS = ["no", "n", "false", "0", "nein", "non"];
 
-/** Booleans come from an "Owned" column. "archived" is Owned, and finished or passed on. */
+/** "archived" is an Owned fragrance that is finished or passed on. */
 export const findStatus = createSpellingLookup<FragranceStatus | "archived">([
   ["owned", ["owned", "own", "have", "i have", "have it", "in collection", "collection"]],
-  ["owned", TRUE_SPELLINGS],
-  ["to_test", FALSE_SPELLINGS],
-  ["to_test", ["to test", "test", "to try", "try", "to sample", "tested"]],
+
+  [
+    "to_test",
+    ["to test", "test", "to try", "try", "to sample", "sampled", "tested", "want to try"],
+  ],
+  ["to_test", ["want to buy", "on wishlist"]],
+  ["archived", ["gave away", "given away", "gifted away"]],
   ["to_test", ["wishlist", "wish", "want", "i want", "wanted", "to buy", "watch list"]],
   ["archived", ["archived", "had", "i had", "finished", "used up", "empty", "sold", "swapped"]],
 ]);
@@ -61,6 +65,17 @@ export const findBoolean = createSpellingLookup<boolean>([
   [true, TRUE_SPELLINGS],
   [false, FALSE_SPELLINGS],
 ]);
+
+/** Also reads the checkboxes of an "Owned" column. */
+export const findStatusOrBoolean: typeof findStatus = (text) => {
+  const isOwned = findBoolean(text);
+  if (isOwned === undefined) {
+    return findStatus(text);
+  }
+  return isOwned ? "owned" : "to_test";
+};
+
+export const findNamedPrice = createSpellingLookup<number>([[0, ["gift", "gifted", "free"]]]);
 
 export const findColor = createSpellingLookup<FragranceColor>(
   FRAGRANCE_COLORS.map((color) => [color, [color]]),

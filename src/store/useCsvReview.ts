@@ -37,6 +37,8 @@ export interface CsvReview {
   columns: CsvColumn[];
   fieldMatches: FieldMatch[];
   hasNameColumn: boolean;
+  /** True when the file appears to list wears instead of fragrances. */
+  hasSpraysColumn: boolean;
   dateOrderQuestion: DateOrderQuestion | null;
   /** Null until a column is matched to the name and any date order question is answered. */
   plan: ImportPlan | null;
@@ -84,6 +86,7 @@ export const useCsvReview = (table: CsvTable): CsvReview => {
       column: columns.find((column) => column.columnIndex === mapping[field]),
     })),
     hasNameColumn,
+    hasSpraysColumn: columns.some((column) => /^sprays\b/i.test(column.header)),
     dateOrderQuestion:
       detection.order === null
         ? buildDateOrderQuestion(detection.ambiguousCell, selectedOrder)

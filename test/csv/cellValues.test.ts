@@ -10,6 +10,8 @@ describe("a cell", () => {
     ["Size;Price", "3.4 oz;1.250,- €", { price: 1250 }],
     ["Size;Price", "7,5;$1,250", { price: 1250 }],
     ["Price (per ml);Cost", "1.20;120", { price: 120 }],
+    ["Price", "Free", { price: 0 }],
+    ["Type", "Woody", { form: "full_bottle" }],
     ["Owned", "FALSE", { status: "to_test" }],
     ["Price", "89.49999999999", { price: 89.5 }],
     ["Favourite", "x", { favorite: true }],

@@ -91,6 +91,18 @@ describe("the CSV review", () => {
     expect(repository.loadDiary().fragrances).toMatchObject([{ name: "Yuzu", house: "Okuda" }]);
   });
 
+  it("warns when the file looks like a log of wears", async () => {
+    await reviewFile(encodeText("Date,Fragrance,Sprays\n2026-01-01,Yuzu,3"));
+
+    expect(screen.getByText(/^This looks like a log of wears/)).toBeVisible();
+  });
+
+  it("warns of a row that differs from a stored fragrance only in concentration", async () => {
+    await reviewFile(encodeText("Name,House,Concentration\nCedar Dusk,House A,EDP"), buildDiary());
+
+    expect(screen.getByText("Will be added beside the one you already have")).toBeVisible();
+  });
+
   it("names the cause of an unreadable file", async () => {
     await reviewFile(Uint8Array.of(0xff, 0xfe));
 

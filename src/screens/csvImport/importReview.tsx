@@ -57,6 +57,12 @@ export const ImportReview = ({ file, onChangeFile }: ImportReviewProps): ReactNo
               onPress={onChangeFile}
             />
           </Card>
+          {review.hasSpraysColumn && (
+            <Notice
+              icon="alert-circle-outline"
+              message="This looks like a log of wears. Wears can't be imported, so each row would become a separate fragrance."
+            />
+          )}
           {!review.hasNameColumn && (
             <Notice
               icon="alert-circle-outline"

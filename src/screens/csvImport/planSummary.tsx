@@ -90,6 +90,7 @@ export const PlanSummary = ({ plan }: { plan: ImportPlan }): ReactNode => {
   const added = { title: "To add", notices: listAddedRows(plan) };
   const existing = { title: "Already present", notices: plan.existingRows };
   const adjusted = { title: "Adjusted", notices: plan.adjustedRows };
+  const similar = { title: "Same name and house", notices: plan.similarRows };
   const skipped = { title: "Skipped", notices: plan.skippedRows };
 
   return (
@@ -99,6 +100,7 @@ export const PlanSummary = ({ plan }: { plan: ImportPlan }): ReactNode => {
           <CountTile key={group.title} group={group} onOpen={setOpenGroup} />
         ))}
       </View>
+      <NoticePreview group={similar} onOpen={setOpenGroup} />
       <NoticePreview group={adjusted} onOpen={setOpenGroup} />
       <NoticePreview group={skipped} onOpen={setOpenGroup} />
       {openGroup && (
