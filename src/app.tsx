@@ -1,4 +1,5 @@
 import "./theme.css";
+import { hide as hideSplashScreen } from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
 import type { ReactNode } from "react";
 import { ErrorBoundary } from "react-error-boundary";
@@ -28,13 +29,11 @@ const AppContent = ({ createServices }: AppProps): ReactNode => {
     return <StartupErrorScreen error={state.error} onRetry={retryStartup} />;
   }
   return (
-    <ErrorBoundary FallbackComponent={RenderErrorScreen}>
-      <DiaryStoreContext value={state.store}>
-        <SheetProvider>
-          <RootNavigator />
-        </SheetProvider>
-      </DiaryStoreContext>
-    </ErrorBoundary>
+    <DiaryStoreContext value={state.store}>
+      <SheetProvider>
+        <RootNavigator />
+      </SheetProvider>
+    </DiaryStoreContext>
   );
 };
 
@@ -42,10 +41,12 @@ export const App = ({ createServices }: AppProps): ReactNode => (
   <GestureHandlerRootView>
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <KeyboardProvider>
-        <RootSiblingParent>
-          <StatusBar />
-          <AppContent createServices={createServices} />
-        </RootSiblingParent>
+        <ErrorBoundary FallbackComponent={RenderErrorScreen} onError={hideSplashScreen}>
+          <RootSiblingParent>
+            <StatusBar />
+            <AppContent createServices={createServices} />
+          </RootSiblingParent>
+        </ErrorBoundary>
       </KeyboardProvider>
     </SafeAreaProvider>
   </GestureHandlerRootView>

@@ -28,12 +28,12 @@ textarea {
 }
 
 /* A phone's header insets its buttons. */
-div:has(> div > h1[aria-level="1"]:only-child):has(> div:nth-child(3)) {
+div:has(> div:nth-child(2)[style*="max-width"] + div:last-child) {
   padding-inline: 16px;
 }
 
-div:has(> div > h1[aria-level="1"]:only-child) [aria-label$="back"] {
-  margin-left: 0;
+[aria-label$="back"] {
+  margin-left: -4px !important;
 }
 
 /* FlashList measures the rows of a covered screen as zero-height, and then mounts all of them. */

@@ -9,7 +9,7 @@ import { type Preview, test } from "../preview";
 const readBackup = (zipPath: string) => {
   const { "data.json": dataBytes, ...photos } = unzipSync(readFileSync(zipPath));
   return {
-    data: new TextDecoder().decode(dataBytes).replace(/photos\/[\w-]+/g, ""),
+    data: JSON.parse(new TextDecoder().decode(dataBytes).replace(/photos\/[\w-]+/g, "")),
     photos: Object.values(photos),
   };
 };
@@ -60,7 +60,7 @@ test("an imported spreadsheet's export adds nothing when it is imported", async 
   await preview.pressButton("Import from CSV");
   await preview.chooseFile("Choose a file", "test/fixtures/csv/collection-typed.csv");
   await preview.pressButton("Add 3 fragrances");
-  await expect(preview.getButton(/^Thé Fumé, Atelier Sève/)).toBeVisible();
+  await expect(preview.getButton(/^Thé Fumé, EDP, Atelier Sève/)).toBeVisible();
 
   await preview.pressButton("Settings");
   await preview.pressButton("Export as CSV");

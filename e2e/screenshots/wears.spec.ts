@@ -103,6 +103,9 @@ defineScreenshots("long names", async (preview, captureScreenshot) => {
   await captureScreenshot("long-wear-detail", 1200);
   await preview.pressButton(/^Cedar Dusk .* sprays$/);
   await captureScreenshot("long-fragrance-detail", 1200);
+  await preview.getText("Performance").scrollIntoViewIfNeeded();
+  await preview.getText("Combinations").scrollIntoViewIfNeeded();
+  await captureScreenshot("long-fragrance-detail-scrolled");
   await preview.pressButton("Log wear with this");
   await captureScreenshot("long-wear-editor", 1200);
   await preview.pressButton("Add a layer");

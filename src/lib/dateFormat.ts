@@ -1,4 +1,6 @@
-import { differenceInMonths, format, parseISO } from "date-fns";
+import { differenceInMonths } from "date-fns/differenceInMonths";
+import { format } from "date-fns/format";
+import { parseISO } from "date-fns/parseISO";
 
 import {
   countDaysBetween,

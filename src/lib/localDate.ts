@@ -1,4 +1,8 @@
-import { addDays, addMonths, differenceInCalendarDays, getDaysInMonth, parseISO } from "date-fns";
+import { addDays } from "date-fns/addDays";
+import { addMonths } from "date-fns/addMonths";
+import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
+import { getDaysInMonth } from "date-fns/getDaysInMonth";
+import { parseISO } from "date-fns/parseISO";
 
 /** A calendar date without a time zone, as `YYYY-MM-DD`. Values compare correctly as strings. */
 export type LocalDate = string;

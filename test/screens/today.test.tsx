@@ -1,6 +1,13 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
-import { getButton, listButtonLabels, pressButton, pressRole, renderApp } from "@test/support/app";
+import {
+  openTab,
+  getButton,
+  listButtonLabels,
+  pressButton,
+  pressRole,
+  renderApp,
+} from "@test/support/app";
 import { buildDiary, buildFragrance, buildWear, cedar, fig } from "@test/support/builders";
 import { throwInjectedFailure } from "@test/support/injectedFailure";
 
@@ -28,9 +35,18 @@ describe("Wear again", () => {
     const { repository } = await renderApp(diaryWithYesterday);
     await pressButton("Wear Fig Terrace + Cedar Dusk again");
 
-    fireEvent.press(screen.getByText("Undo"));
+    await pressButton("Undo");
 
     expect(repository.loadDiary()).toEqual(diaryWithYesterday);
+  });
+
+  it("withdraws Undo when Today loses the focus", async () => {
+    await renderApp(diaryWithYesterday);
+    await pressButton("Wear Fig Terrace + Cedar Dusk again");
+
+    await openTab("History");
+
+    expect(screen.queryByText("Undo")).toBeNull();
   });
 
   it("ignores the second press of a double tap", async () => {

@@ -14,6 +14,7 @@ import {
 } from "@test/support/app";
 import { buildDiary, buildWear, cedar, fig } from "@test/support/builders";
 import { throwInjectedFailure } from "@test/support/injectedFailure";
+import { setFontScale } from "@test/support/window";
 
 const listSlotNames = () =>
   listButtonLabels(/^Options for/).map((label) => label.replace("Options for ", ""));
@@ -47,6 +48,19 @@ describe("saving a wear", () => {
         note: "Lovely",
       },
     ]);
+  });
+
+  it("works in the stacked layout of 200% text, with an 80-character name", async () => {
+    setFontScale(2);
+    const name = "C".repeat(80);
+    const { repository } = await renderApp(buildDiary({ fragrances: [{ ...cedar, name }] }));
+
+    await startWear(name);
+    await pressButton(`More sprays of ${name}`);
+    await pressRole("radio", "Overall, 5 of 5 stars");
+    await pressButton("Save");
+
+    expect(repository.loadDiary().wears).toMatchObject([{ items: [{ sprays: 4 }], overall: 5 }]);
   });
 
   it("is disabled without a fragrance", async () => {

@@ -3,6 +3,7 @@ import { format } from "node:util";
 
 import { TODAY } from "./builders";
 import { INJECTED_FAILURE_MESSAGE } from "./injectedFailure";
+import { setFontScale } from "./window";
 
 declare global {
   function setTimeZone(timeZone: string): void;
@@ -36,6 +37,7 @@ beforeEach(() => {
   // West of UTC, so that a date which is wrongly parsed as UTC falls on the previous day.
   setTimeZone("America/New_York");
   jest.useFakeTimers({ now: new Date(`${TODAY}T10:00:00`) });
+  setFontScale(1);
   jest.clearAllMocks();
   for (const method of ["warn", "error"] as const) {
     jest

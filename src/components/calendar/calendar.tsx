@@ -19,7 +19,7 @@ import {
 import { MonthGrid, type MonthGridProps } from "./monthGrid";
 import { MonthPicker } from "./monthPicker";
 
-interface CalendarProps extends MonthGridProps {
+export interface CalendarProps extends MonthGridProps {
   /** The latest day that can be pressed: `today`, or a stored date that travel has put after it. */
   lastDate: LocalDate;
   onMonthChange: (month: LocalMonth) => void;

@@ -47,7 +47,7 @@ export const DayCell = ({
       aria-selected={isSelected}
       className={mergeClassNames(
         "min-w-0 flex-1 justify-between overflow-hidden rounded-[10px]",
-        date <= today ? "bg-muted" : "bg-muted/40",
+        date <= today ? "bg-muted" : "border border-muted",
         isSelected && "bg-primary",
       )}
       style={

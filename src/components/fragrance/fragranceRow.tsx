@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { useIsLargeText } from "@/components/ui/layoutSize";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
-import type { Fragrance } from "@/domain/model/fragrance";
+import { type Fragrance, getConcentrationLabel } from "@/domain/model/fragrance";
 import { mergeClassNames } from "@/lib/classNames";
 import { joinDetails } from "@/lib/text";
 
@@ -63,9 +63,12 @@ export const FragranceRow = ({
   ...props
 }: FragranceRowProps): ReactNode => {
   const isLargeText = useIsLargeText();
+  const concentrationLabel = getConcentrationLabel(fragrance);
   return (
     <Touchable
-      aria-label={[fragrance.name, joinDetails(details), valueLabel].filter(Boolean).join(", ")}
+      aria-label={[fragrance.name, concentrationLabel, joinDetails(details), valueLabel]
+        .filter(Boolean)
+        .join(", ")}
       className={mergeClassNames("flex-row items-center gap-3 py-2.5", className)}
       {...props}
     >
@@ -79,6 +82,13 @@ export const FragranceRow = ({
         <View className={isLargeText ? "self-stretch" : "flex-1"}>
           <Text variant="name" numberOfLines={2}>
             {fragrance.name}
+            {concentrationLabel !== null && (
+              <Text
+                variant="caption"
+                tone="muted"
+                className="leading-6"
+              >{`  ${concentrationLabel}`}</Text>
+            )}
           </Text>
           <DetailLine details={details} />
           {footer}

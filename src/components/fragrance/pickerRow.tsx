@@ -3,12 +3,7 @@ import type { ReactNode } from "react";
 import { Badge } from "@/components/ui/badge";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
-import {
-  FORM_LABELS,
-  getConcentrationLabel,
-  getStatusLabel,
-  hasActiveStatus,
-} from "@/domain/model/fragrance";
+import { FORM_LABELS, getStatusLabel, hasActiveStatus } from "@/domain/model/fragrance";
 import type { FragranceUsage } from "@/domain/queries/indexedDiary";
 import type { LocalDate } from "@/lib/localDate";
 
@@ -44,15 +39,11 @@ export const PickerRow = ({
 
   const isOwned = hasActiveStatus(fragrance, "owned");
   const valueLabel = isOwned ? formatLastWorn(lastWornDate, today) : getStatusLabel(fragrance);
-  // Distinguishes a decant from a bottle of the same fragrance, or two bottles from each other.
-  const variantLabel =
-    fragrance.form === "full_bottle"
-      ? getConcentrationLabel(fragrance)
-      : FORM_LABELS[fragrance.form];
+  const formLabel = fragrance.form === "full_bottle" ? null : FORM_LABELS[fragrance.form];
   return (
     <FragranceRow
       fragrance={fragrance}
-      details={[fragrance.house, variantLabel]}
+      details={[fragrance.house, formLabel]}
       valueLabel={valueLabel}
       onPress={onPress}
     >

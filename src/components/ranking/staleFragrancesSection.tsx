@@ -37,7 +37,7 @@ const Tile = ({ usage: { fragrance, lastWornDate }, today }: TileProps): ReactNo
           photoStyle={StyleSheet.absoluteFill}
         />
       </View>
-      <Text className="font-serif" numberOfLines={1} maxFontSizeMultiplier={GRID_MAX_FONT_SCALE}>
+      <Text className="font-serif" numberOfLines={2} maxFontSizeMultiplier={GRID_MAX_FONT_SCALE}>
         {fragrance.name}
       </Text>
       <Text variant="detail" tone="muted" maxFontSizeMultiplier={GRID_MAX_FONT_SCALE}>

@@ -1,13 +1,6 @@
 import { useCSSVariable, useUniwind } from "uniwind";
 
-type ColorToken =
-  | "background"
-  | "foreground"
-  | "card"
-  | "muted"
-  | "muted-foreground"
-  | "border"
-  | "icon-inactive";
+type ColorToken = "background" | "foreground" | "muted-foreground" | "border";
 
 /** Returns a color of theme.css, for props that cannot take a class name. */
 export const useThemeColor = (token: ColorToken): string =>

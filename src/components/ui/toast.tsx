@@ -1,63 +1,97 @@
-import type { ReactNode } from "react";
+import type { PropsWithChildren, ReactNode } from "react";
 import { AccessibilityInfo, View } from "react-native";
+import Animated, { FadeIn } from "react-native-reanimated";
+import RootSibling from "react-native-root-siblings";
 import RootToast from "react-native-root-toast";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Icon } from "./icon";
 import { Text } from "./text";
+import { Touchable } from "./touchable";
 
 const SHORT_DURATION_MS = 2000;
 const LONG_DURATION_MS = 5000;
-/** Below the header, so that its buttons stay reachable. */
+
+/** Just below the header. At the bottom, a keyboard that is already open would cover the toast. */
 const TOP_OFFSET = 58;
 
 interface ToastOptions {
   message: string;
   isError?: boolean;
-  /** The whole toast acts as this button, because screen readers see a toast as one element. */
-  action?: { label: string; onPress: () => void };
 }
 
-const ToastContent = ({ message, isError = false, action }: ToastOptions): ReactNode => (
+const ToastContent = ({
+  message,
+  isError = false,
+  children,
+}: PropsWithChildren<ToastOptions>): ReactNode => (
   <View className="min-h-12 max-w-75 flex-row items-center gap-2.5 rounded-3xl bg-primary px-4 py-2.5 shadow-lg">
     <Icon name={isError ? "alert-circle" : "checkmark-circle"} tone="inverse" />
     <Text variant="label" tone="inverse" numberOfLines={4} className="shrink">
       {message}
     </Text>
-    {action && (
-      <Text variant="strong" tone="inverse" className="pl-1.5 underline">
-        {action.label}
-      </Text>
-    )}
+    {children}
   </View>
 );
 
-let visibleToast: unknown = null;
+interface UndoToastProps {
+  message: string;
+  onUndo: () => void;
+}
 
-const hideToast = (): void => {
-  if (visibleToast !== null) {
-    RootToast.hide(visibleToast);
-    visibleToast = null;
-  }
+const UndoToast = ({ message, onUndo }: UndoToastProps): ReactNode => {
+  const insets = useSafeAreaInsets();
+  return (
+    <View
+      pointerEvents="box-none"
+      className="absolute right-0 left-0 items-center"
+      style={{ top: insets.top + TOP_OFFSET }}
+    >
+      <Animated.View entering={FadeIn.duration(200)}>
+        <ToastContent message={message}>
+          <Touchable className="-my-2.5 -mr-4 justify-center pr-4 pl-2" onPress={onUndo}>
+            <Text variant="strong" tone="inverse" className="underline">
+              Undo
+            </Text>
+          </Touchable>
+        </ToastContent>
+      </Animated.View>
+    </View>
+  );
 };
 
-/** Shows a toast in place of any visible one. */
-export const showToast = (options: ToastOptions): void => {
-  const { message, isError = false, action } = options;
+let visibleToast: RootSibling | null = null;
+
+export const hideToast = (): void => {
+  visibleToast?.destroy();
+  visibleToast = null;
+};
+
+const replaceVisibleToast = (toast: RootSibling, message: string): void => {
   hideToast();
+  visibleToast = toast;
   AccessibilityInfo.announceForAccessibility(message);
-  visibleToast = RootToast.show(<ToastContent {...options} />, {
-    // At the bottom, a keyboard that is already open would cover the toast.
+};
+
+export const showToast = ({ message, isError = false }: ToastOptions): void => {
+  const toast: RootSibling = RootToast.show(<ToastContent message={message} isError={isError} />, {
     position: TOP_OFFSET,
-    duration: isError || action ? LONG_DURATION_MS : SHORT_DURATION_MS,
+    duration: isError ? LONG_DURATION_MS : SHORT_DURATION_MS,
     opacity: 1,
     shadow: false,
     containerStyle: { padding: 0, marginHorizontal: 0, backgroundColor: "transparent" },
-    accessibilityRole: action ? "button" : "alert",
-    accessibilityLabel: action ? `${message}. ${action.label}` : message,
-    hideOnPress: false,
-    onPress: () => {
-      hideToast();
-      action?.onPress();
-    },
+    accessibilityLabel: message,
   });
+  replaceVisibleToast(toast, message);
+};
+
+/** Bypasses RootToast, whose container blocks touches and screen readers from reaching a button. */
+export const showUndoToast = ({ message, onUndo }: UndoToastProps): void => {
+  const handleUndo = (): void => {
+    hideToast();
+    onUndo();
+  };
+  const toast = new RootSibling(<UndoToast message={message} onUndo={handleUndo} />);
+  setTimeout(() => toast.destroy(), LONG_DURATION_MS);
+  replaceVisibleToast(toast, message);
 };

@@ -6,7 +6,7 @@ import { FavoriteButton } from "@/components/fragrance/favoriteButton";
 import { FragranceRow } from "@/components/fragrance/fragranceRow";
 import { NEVER_WORN_LABEL } from "@/components/fragrance/usageLabels";
 import { Badge } from "@/components/ui/badge";
-import { useIsLargeText } from "@/components/ui/layoutSize";
+import { useIsCompactLayout, useIsLargeText } from "@/components/ui/layoutSize";
 import { Text } from "@/components/ui/text";
 import { FORM_LABELS, getAddedDate, getStatusBadgeLabel } from "@/domain/model/fragrance";
 import type { CollectionSegment, CollectionSort } from "@/domain/queries/collection";
@@ -43,6 +43,7 @@ const getSortDateLabel = ({
 export const CollectionRow = (props: CollectionRowProps): ReactNode => {
   const { fragrance, wearCount, segment } = props;
   const navigation = useNavigation();
+  const isCompact = useIsCompactLayout();
   const isLargeText = useIsLargeText();
   const badgeLabel = segment === "all" ? getStatusBadgeLabel(fragrance) : null;
   const dateLabel = getSortDateLabel(props);
@@ -61,7 +62,7 @@ export const CollectionRow = (props: CollectionRowProps): ReactNode => {
         details={[fragrance.house, FORM_LABELS[fragrance.form]]}
         footer={footer}
         valueLabel={joinDetails([badgeLabel, dateLabel, formatCount(wearCount, "wear")])}
-        thumbnailSize={58}
+        thumbnailSize={isCompact ? 44 : 58}
         className="flex-1"
         onPress={() => navigation.navigate("FragranceDetail", { fragranceId: fragrance.id })}
       >

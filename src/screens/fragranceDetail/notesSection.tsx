@@ -7,6 +7,7 @@ import type { Fragrance } from "@/domain/model/fragrance";
 import { formatShortDate } from "@/lib/dateFormat";
 import type { LocalDate } from "@/lib/localDate";
 import { formatCurrency } from "@/lib/numberFormat";
+import { joinDetails } from "@/lib/text";
 import { useSettings } from "@/store/hooks";
 
 const describePurchase = (
@@ -14,10 +15,13 @@ const describePurchase = (
   today: LocalDate,
   currency: string,
 ): string | null => {
+  const dateLabel = purchaseDate === null ? null : formatShortDate(purchaseDate, today);
+  if (price === 0) {
+    return joinDetails(["A gift", dateLabel]);
+  }
   const priceLabel = price === null ? null : formatCurrency(price, currency);
-  if (purchaseDate !== null) {
-    const dateSentence = `Bought ${formatShortDate(purchaseDate, today)}`;
-    return priceLabel === null ? dateSentence : `${dateSentence} for ${priceLabel}`;
+  if (dateLabel !== null) {
+    return priceLabel === null ? `Bought ${dateLabel}` : `Bought ${dateLabel} for ${priceLabel}`;
   }
   if (priceLabel === null) {
     return null;
@@ -36,7 +40,7 @@ export const NotesSection = ({ fragrance, today }: NotesSectionProps): ReactNode
     return null;
   }
   return (
-    <Section title="Notes">
+    <Section title={fragrance.notesText === "" ? "Purchase" : "Notes"}>
       <View className="gap-1">
         {fragrance.notesText !== "" && <Text selectable>{fragrance.notesText}</Text>}
         {purchase !== null && (

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
+import { useIsCompactLayout } from "@/components/ui/layoutSize";
 import { Text } from "@/components/ui/text";
 import { type Diary, listPhotoUris } from "@/domain/model/diary";
 import { formatCount } from "@/lib/numberFormat";
@@ -11,6 +12,7 @@ interface DiaryCountsProps {
 }
 
 export const DiaryCounts = ({ label, diary }: DiaryCountsProps): ReactNode => {
+  const isCompact = useIsCompactLayout();
   const counts = [
     formatCount(diary.fragrances.length, "fragrance"),
     formatCount(diary.wears.length, "wear"),
@@ -26,7 +28,7 @@ export const DiaryCounts = ({ label, diary }: DiaryCountsProps): ReactNode => {
       <Text variant="detail" tone="muted">
         {label}
       </Text>
-      <View className="flex-row flex-wrap gap-y-1">
+      <View className={isCompact ? "gap-1" : "flex-row flex-wrap gap-y-1"}>
         {counts.map((count) => (
           <Text key={count} variant="label" className="min-w-1/2 pr-2">
             {count}

@@ -8,7 +8,7 @@ import { useDiaryActions, useSettings } from "@/store/hooks";
 import { SettingsRow, type SettingsTaskProps } from "./settingsRow";
 
 const CURRENCY_PRESETS = ["$", "€", "£", "¥", "₹", "₩", "kr", "zł", "R$", "CHF"];
-const STALE_DAYS_PRESETS = ["14", "30", "60", "90", "180"];
+const STALE_DAYS_PRESETS = ["14", "30", "60", "90"];
 
 export const CurrencyRow = ({ task }: SettingsTaskProps): ReactNode => {
   const { currency } = useSettings();

@@ -43,7 +43,7 @@ export const TodayScreen = (): ReactNode => {
               ))}
             </LayoutAnimationConfig>
           </View>
-          <WearAgainSection today={today} />
+          {diary.wears.length > 0 && <WearAgainSection today={today} />}
           {staleUsages.length > 0 && <StaleFragrancesSection usages={staleUsages} today={today} />}
         </View>
       </ScrollView>

@@ -1,12 +1,14 @@
-import type { ReactNode } from "react";
+import { useNavigation } from "@react-navigation/native";
+import { type ReactNode, useEffect } from "react";
 
 import { Thumbnail } from "@/components/fragrance/thumbnail";
 import { attemptWrite } from "@/components/ui/actionFailure";
 import { ChipScroller } from "@/components/ui/chip";
 import { playLightHaptic } from "@/components/ui/haptics";
+import { Notice } from "@/components/ui/notice";
 import { Section } from "@/components/ui/section";
 import { Text } from "@/components/ui/text";
-import { showToast } from "@/components/ui/toast";
+import { hideToast, showUndoToast } from "@/components/ui/toast";
 import { Touchable } from "@/components/ui/touchable";
 import { buildDefaultWearDetails } from "@/domain/input/wearInput";
 import {
@@ -19,17 +21,21 @@ import { useDiary, useDiaryActions } from "@/store/hooks";
 import { useDoubleTapDetector } from "./useDoubleTapDetector";
 
 export const WearAgainSection = ({ today }: { today: LocalDate }): ReactNode => {
+  const navigation = useNavigation();
   const diary = useDiary();
   const { createWear, deleteWear } = useDiaryActions();
   const isDoubleTap = useDoubleTapDetector();
   const recentSets = listRecentFragranceSets(diary, today);
 
+  // Undo is offered only while the new wear is in view.
+  useEffect(() => navigation.addListener("blur", hideToast), [navigation]);
+
   const logFragranceSet = ({ label, slots }: RecentFragranceSet): void => {
     const wear = createWear({ ...buildDefaultWearDetails(today), slots });
     playLightHaptic();
-    showToast({
+    showUndoToast({
       message: `Logged ${label}`,
-      action: { label: "Undo", onPress: () => attemptWrite(() => deleteWear(wear.id)) },
+      onUndo: () => attemptWrite(() => deleteWear(wear.id)),
     });
   };
 
@@ -41,7 +47,14 @@ export const WearAgainSection = ({ today }: { today: LocalDate }): ReactNode => 
   };
 
   if (recentSets.length === 0) {
-    return null;
+    return (
+      <Section title="Wear again">
+        <Notice
+          icon="repeat"
+          message="What you wear appears here from the next day, to log again in one tap."
+        />
+      </Section>
+    );
   }
   return (
     <Section title="Wear again" hint="Tap to log">

@@ -36,11 +36,6 @@ const WearDetail = ({ wear }: { wear: Wear }): ReactNode => {
       >
         <WearFragrances wear={wear} />
         <ConditionsCard wear={wear} />
-        {wear.note !== "" && (
-          <Text selectable variant="name" className="py-2">
-            {wear.note}
-          </Text>
-        )}
         <RatingsCard
           renderRow={(ratingKey) => (
             <RatingRow
@@ -52,6 +47,11 @@ const WearDetail = ({ wear }: { wear: Wear }): ReactNode => {
             />
           )}
         />
+        {wear.note !== "" && (
+          <Text selectable variant="name" className="pt-1">
+            {wear.note}
+          </Text>
+        )}
       </ScrollView>
       <BottomBar>
         <View className="flex-row flex-wrap gap-3">

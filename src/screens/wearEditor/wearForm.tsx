@@ -13,7 +13,8 @@ import { showToast } from "@/components/ui/toast";
 import { RatingRow } from "@/components/wear/ratingRow";
 import { RatingsCard } from "@/components/wear/ratingsCard";
 import { createWearInputSchema } from "@/domain/input/wearInput";
-import { areSlotsValid, type WearDetails } from "@/domain/model/wear";
+import { areSlotsValid, type RatingKey, type WearDetails } from "@/domain/model/wear";
+import { formatShortDate } from "@/lib/dateFormat";
 import type { LocalDate } from "@/lib/localDate";
 import { useDiaryActions } from "@/store/hooks";
 
@@ -22,6 +23,13 @@ import { DeleteWearButton } from "./deleteWearButton";
 import { SlotsField } from "./slotsField";
 import { TagField } from "./tagField";
 import { WeatherField } from "./weatherField";
+
+const RATING_HINTS: Record<RatingKey, string> = {
+  longevity: "How long it lasted",
+  projection: "How far it reached",
+  sillage: "The trail it left",
+  overall: "How it performed",
+};
 
 interface WearFormProps {
   /** Undefined for a new wear. */
@@ -41,7 +49,9 @@ export const WearForm = ({ wearId, initialDetails, today }: WearFormProps): Reac
   const saveWear = (details: WearDetails): void => {
     if (wearId === undefined) {
       createWear(details);
-      showToast({ message: "Wear logged" });
+      showToast({
+        message: `Logged for ${details.date === today ? "today" : formatShortDate(details.date, today)}`,
+      });
     } else {
       updateWear(wearId, details);
     }
@@ -85,6 +95,7 @@ export const WearForm = ({ wearId, initialDetails, today }: WearFormProps): Reac
                 {(field) => (
                   <RatingRow
                     ratingKey={ratingKey}
+                    hint={RATING_HINTS[ratingKey]}
                     rating={field.state.value}
                     onChange={field.handleChange}
                   />

@@ -1,4 +1,4 @@
-import { format } from "date-fns";
+import { format } from "date-fns/format";
 import { getDocumentAsync } from "expo-document-picker";
 import { Directory, File } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
