@@ -20,7 +20,9 @@ export const useExclusiveTask = <Name extends string>(): ExclusiveTask<Name> => 
     }
     isRunningRef.current = true;
     setRunningTaskName(name);
-    void task()
+    // Waiting one frame shows the busy state before a task blocks on a synchronous write.
+    void new Promise((resolve) => requestAnimationFrame(resolve))
+      .then(task)
       .catch((error: unknown) => reportFailure(error, failureMessage))
       .finally(() => {
         isRunningRef.current = false;
