@@ -29,7 +29,7 @@ export const TabHeader = ({ title, hasDate }: TabHeaderProps): ReactNode => {
         <IconButton
           icon="settings-outline"
           label="Settings"
-          className="rounded-full bg-muted"
+          className="bg-muted rounded-full"
           onPress={() => navigation.navigate("Settings")}
         />
       </View>

@@ -47,7 +47,7 @@ export const DayCell = ({
       aria-selected={isSelected}
       className={mergeClassNames(
         "min-w-0 flex-1 justify-between overflow-hidden rounded-[10px]",
-        date <= today ? "bg-muted" : "border border-muted",
+        date <= today ? "bg-muted" : "border-muted border",
         isSelected && "bg-primary",
       )}
       style={
@@ -74,7 +74,7 @@ export const DayCell = ({
         ))}
       </View>
       {(date === today || isSelected) && (
-        <View className="absolute inset-0 rounded-[10px] border-2 border-primary" />
+        <View className="border-primary absolute inset-0 rounded-[10px] border-2" />
       )}
     </Touchable>
   );

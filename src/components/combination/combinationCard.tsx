@@ -36,7 +36,7 @@ export const CombinationCard = ({ usage, onPress, children }: CombinationCardPro
             {getCombinationSubtitle(usage)}
           </Text>
           <View className="flex-row items-center gap-1 pt-2.5">
-            <Text variant="detail" className="flex-1 font-sans-semibold">
+            <Text variant="detail" className="font-sans-semibold flex-1">
               {formatTimesWorn(usage.wears.length)}
             </Text>
             {ratingLabel !== undefined && (

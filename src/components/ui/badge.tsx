@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { Text } from "./text";
 
 export const Badge = ({ label }: { label: string }): ReactNode => (
-  <View className="rounded-md bg-muted px-2 py-1">
+  <View className="bg-muted rounded-md px-2 py-1">
     <Text variant="caption" tone="muted">
       {label}
     </Text>

@@ -9,7 +9,7 @@ export const BottomBar = (props: Pick<ViewProps, "children" | "onLayout">): Reac
   const insets = useSafeAreaInsets();
   return (
     <View
-      className="border-t border-border bg-background px-5"
+      className="border-border bg-background border-t px-5"
       style={{ paddingTop: VERTICAL_PADDING, paddingBottom: VERTICAL_PADDING + insets.bottom }}
       {...props}
     />

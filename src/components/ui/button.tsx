@@ -15,8 +15,8 @@ const getButtonClassName = cva(
     variants: {
       variant: {
         primary: "bg-primary",
-        outline: "border border-border",
-        destructive: "border border-destructive/40",
+        outline: "border-border border",
+        destructive: "border-destructive/40 border",
       },
     },
   },

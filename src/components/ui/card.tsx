@@ -6,7 +6,7 @@ import { mergeClassNames } from "@/lib/classNames";
 export const Card = ({ className, ...props }: ViewProps): ReactNode => (
   <View
     className={mergeClassNames(
-      "overflow-hidden rounded-2xl border border-border bg-card",
+      "border-border bg-card overflow-hidden rounded-2xl border",
       className,
     )}
     {...props}

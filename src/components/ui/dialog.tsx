@@ -34,7 +34,7 @@ export const Dialog = ({ title, message, onClose, children }: DialogProps): Reac
             <View
               role="alertdialog"
               aria-label={title}
-              className="w-full max-w-85 gap-2.5 rounded-3xl border border-border bg-card p-5"
+              className="border-border bg-card w-full max-w-85 gap-2.5 rounded-3xl border p-5"
             >
               <View className="gap-2 pb-2">
                 <Text role="heading" variant="title">

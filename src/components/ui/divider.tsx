@@ -1,4 +1,4 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-export const Divider = (): ReactNode => <View className="h-px bg-border" />;
+export const Divider = (): ReactNode => <View className="bg-border h-px" />;

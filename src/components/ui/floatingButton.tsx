@@ -18,7 +18,7 @@ interface FloatingButtonProps {
 export const FloatingButton = ({ label, shortLabel, onPress }: FloatingButtonProps): ReactNode => (
   <Touchable
     aria-label={label}
-    className="absolute right-5 bottom-4 min-h-14 flex-row items-center gap-1.5 rounded-full bg-primary px-4 shadow-lg active:opacity-80"
+    className="bg-primary absolute right-5 bottom-4 min-h-14 flex-row items-center gap-1.5 rounded-full px-4 shadow-lg active:opacity-80"
     onPress={onPress}
   >
     <Icon name="add" size={24} tone="inverse" />

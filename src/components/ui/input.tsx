@@ -35,7 +35,7 @@ export const Input = ({
   return (
     <View
       className={mergeClassNames(
-        "flex-row items-center gap-2 rounded-lg border border-border bg-card px-3.5",
+        "border-border bg-card flex-row items-center gap-2 rounded-lg border px-3.5",
         isFocused && "border-foreground",
         isInvalid && "border-destructive",
       )}
@@ -43,7 +43,7 @@ export const Input = ({
       {leading}
       <InputComponent
         className={mergeClassNames(
-          "min-h-11.5 min-w-0 flex-1 px-0 py-3 font-sans text-(length:--text-input) text-foreground",
+          "text-foreground min-h-11.5 min-w-0 flex-1 px-0 py-3 font-sans text-(length:--text-input)",
           props.multiline && "min-h-28",
         )}
         textAlignVertical={props.multiline ? "top" : "center"}

@@ -11,7 +11,7 @@ interface NoticeProps extends PropsWithChildren {
 
 /** A short inline explanation, with optional actions as `children`. */
 export const Notice = ({ icon, message, children }: NoticeProps): ReactNode => (
-  <View className="gap-3 rounded-xl bg-muted p-3.5">
+  <View className="bg-muted gap-3 rounded-xl p-3.5">
     <View className="flex-row items-center gap-3">
       <Icon name={icon} tone="muted" />
       <Text variant="detail" tone="muted" className="flex-1">

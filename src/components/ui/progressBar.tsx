@@ -9,7 +9,7 @@ interface ProgressBarProps {
 
 /** A decorative bar. Text beside it must state the value. */
 export const ProgressBar = ({ fraction, color }: ProgressBarProps): ReactNode => (
-  <View className="h-1.5 overflow-hidden rounded-full bg-muted">
+  <View className="bg-muted h-1.5 overflow-hidden rounded-full">
     <View
       className="h-full min-w-1.5 rounded-full"
       style={{ width: `${fraction * 100}%`, backgroundColor: color }}

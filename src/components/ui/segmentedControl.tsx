@@ -24,7 +24,7 @@ export const SegmentedControl = <Value extends string>({
   selectedValue,
   onChange,
 }: SegmentedControlProps<Value>): ReactNode => (
-  <View role="radiogroup" aria-label={label} className="flex-row rounded-lg bg-muted">
+  <View role="radiogroup" aria-label={label} className="bg-muted flex-row rounded-lg">
     {values.map((value) => {
       const isSelected = value === selectedValue;
       const count = getCount?.(value);

@@ -15,12 +15,12 @@ export const SheetBackdrop = (props: BottomSheetBackdropProps): ReactNode => (
 );
 
 export const SheetBackground = ({ style }: BottomSheetBackgroundProps): ReactNode => (
-  <View className="pointer-events-none rounded-t-3xl bg-card" style={style} />
+  <View className="bg-card pointer-events-none rounded-t-3xl" style={style} />
 );
 
 export const SheetHandle = (): ReactNode => (
   <View className="items-center py-2.5">
-    <View className="h-1 w-9 rounded-full bg-border" />
+    <View className="bg-border h-1 w-9 rounded-full" />
   </View>
 );
 

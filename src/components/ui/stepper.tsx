@@ -18,7 +18,7 @@ interface StepperProps {
 }
 
 export const Stepper = ({ unit, subject, value, min, max, onChange }: StepperProps): ReactNode => (
-  <View className="flex-row items-center rounded-lg bg-muted">
+  <View className="bg-muted flex-row items-center rounded-lg">
     <IconButton
       icon="remove"
       label={`Fewer ${unit}s of ${subject}`}

@@ -25,7 +25,7 @@ const ToastContent = ({
   isError = false,
   children,
 }: PropsWithChildren<ToastOptions>): ReactNode => (
-  <View className="min-h-12 max-w-75 flex-row items-center gap-2.5 rounded-3xl bg-primary px-4 py-2.5 shadow-lg">
+  <View className="bg-primary min-h-12 max-w-75 flex-row items-center gap-2.5 rounded-3xl px-4 py-2.5 shadow-lg">
     <Icon name={isError ? "alert-circle" : "checkmark-circle"} tone="inverse" />
     <Text variant="label" tone="inverse" numberOfLines={4} className="shrink">
       {message}

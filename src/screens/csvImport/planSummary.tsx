@@ -34,7 +34,7 @@ const CountTile = ({ group, onOpen }: NoticeGroupProps): ReactNode => {
     <Touchable
       aria-label={`${group.title}: ${rowCount}`}
       disabled={rowCount === 0}
-      className="grow basis-2/5 flex-row items-center justify-between rounded-2xl border border-border bg-card py-3 pr-2.5 pl-4 opacity-100"
+      className="border-border bg-card grow basis-2/5 flex-row items-center justify-between rounded-2xl border py-3 pr-2.5 pl-4 opacity-100"
       onPress={() => onOpen(group)}
     >
       <View className="flex-1">
@@ -66,7 +66,7 @@ const NoticePreview = ({ group, onOpen }: NoticeGroupProps): ReactNode => {
         action={notices.length > PREVIEW_NOTICE_COUNT ? seeAllAction : undefined}
       >
         {notices.slice(0, PREVIEW_NOTICE_COUNT).map((notice) => (
-          <View key={notice.rowNumber} className="border-t border-border">
+          <View key={notice.rowNumber} className="border-border border-t">
             <RowNoticeItem {...notice} />
           </View>
         ))}

@@ -22,7 +22,7 @@ interface ErrorScreenProps extends RetryProps {
 const ErrorScreen = ({ title, message, error, onRetry }: ErrorScreenProps): ReactNode => {
   const insets = useSafeAreaInsets();
   return (
-    <View className="flex-1 bg-background" style={{ paddingTop: insets.top }}>
+    <View className="bg-background flex-1" style={{ paddingTop: insets.top }}>
       <EmptyScreen artwork={<Illustration name="noMatch" />} title={title} message={message}>
         <Button label="Retry" onPress={onRetry} />
         <Text

@@ -26,7 +26,7 @@ interface UsedVolumeProps {
 const UsedVolume = ({ sprayCount, sizeMl, color }: UsedVolumeProps): ReactNode => {
   const usedMl = estimateUsedVolumeMl(sprayCount, sizeMl);
   return (
-    <View className="gap-2 border-t border-border px-4 py-3.5">
+    <View className="border-border gap-2 border-t px-4 py-3.5">
       <View className="flex-row flex-wrap justify-between gap-x-3">
         <Text variant="detail" className="font-sans-semibold">
           About {formatNumber(usedMl)} of {formatNumber(sizeMl)} ml used
@@ -59,7 +59,7 @@ export const UsageCard = ({ fragrance, wears, today }: UsageCardProps): ReactNod
     <Card>
       <Statistics items={[...listWearStatistics(wears, today), ...costStatistics]} />
       {cost && wears.length === 0 && (
-        <View className="flex-row flex-wrap justify-between gap-x-3 border-t border-border px-4 py-3.5">
+        <View className="border-border flex-row flex-wrap justify-between gap-x-3 border-t px-4 py-3.5">
           <Text variant="detail" tone="muted">
             Cost per wear
           </Text>

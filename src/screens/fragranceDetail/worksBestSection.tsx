@@ -20,7 +20,7 @@ const ConditionBadge = ({ icon, label, averageRating }: ConditionBadgeProps): Re
     <View
       accessible
       aria-label={`${label}, rated ${ratingLabel} overall`}
-      className="min-h-9 shrink flex-row items-center gap-1.5 rounded-full bg-muted px-3.5 py-1"
+      className="bg-muted min-h-9 shrink flex-row items-center gap-1.5 rounded-full px-3.5 py-1"
     >
       <Icon name={icon} size={16} />
       <Text variant="label" className="shrink pr-1">

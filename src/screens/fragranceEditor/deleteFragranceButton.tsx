@@ -53,7 +53,7 @@ const DeleteFragranceDialog = ({ fragrance, onClose }: DeleteFragranceDialogProp
       onClose={onClose}
     >
       {consequences.length > 0 && (
-        <View className="mb-2 gap-2 rounded-xl bg-muted p-3.5">
+        <View className="bg-muted mb-2 gap-2 rounded-xl p-3.5">
           {consequences.map((consequence) => (
             <View key={consequence} className="flex-row items-center gap-2">
               <Icon name="remove-circle-outline" size={18} tone="destructive" />

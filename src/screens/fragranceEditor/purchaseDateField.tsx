@@ -27,7 +27,7 @@ export const PurchaseDateField = ({ date, onChange }: PurchaseDateFieldProps): R
 
   return (
     <LabeledField label={LABEL}>
-      <View className="flex-row items-center rounded-lg border border-border bg-card">
+      <View className="border-border bg-card flex-row items-center rounded-lg border">
         <Touchable
           aria-label={LABEL}
           aria-valuetext={dateLabel}

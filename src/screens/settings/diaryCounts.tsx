@@ -23,7 +23,7 @@ export const DiaryCounts = ({ label, diary }: DiaryCountsProps): ReactNode => {
     <View
       accessible
       aria-label={`${label}: ${counts.join(", ")}`}
-      className="gap-1 rounded-xl bg-muted p-3.5"
+      className="bg-muted gap-1 rounded-xl p-3.5"
     >
       <Text variant="detail" tone="muted">
         {label}

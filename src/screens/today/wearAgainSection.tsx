@@ -63,7 +63,7 @@ export const WearAgainSection = ({ today }: { today: LocalDate }): ReactNode => 
           <Touchable
             key={recentSet.setKey}
             aria-label={`Wear ${recentSet.label} again`}
-            className="flex-row items-center gap-2.5 rounded-2xl border border-border bg-card p-1 pr-3.5"
+            className="border-border bg-card flex-row items-center gap-2.5 rounded-2xl border p-1 pr-3.5"
             onPress={() => handlePress(recentSet)}
           >
             <Thumbnail fragrances={recentSet.fragrances} size={40} />

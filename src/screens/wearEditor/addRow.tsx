@@ -27,7 +27,7 @@ export const AddRow = ({
     className={mergeClassNames("flex-row items-center gap-3 py-2.5", className)}
     onPress={onPress}
   >
-    <View className="size-12 items-center justify-center rounded-lg border border-dashed border-icon-inactive">
+    <View className="border-icon-inactive size-12 items-center justify-center rounded-lg border border-dashed">
       <Icon name={icon} />
     </View>
     <View className="flex-1">
