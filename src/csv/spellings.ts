@@ -27,43 +27,20 @@ export const findForm = createSpellingLookup<FragranceForm>([
   ["sample", ["sample", "vial", "official sample"]],
 ]);
 
-const TRUE_SPELLINGS = [
-  "yes",
-  "y",
-  "true",
-  "1",
-  "x",
-  "*",
-  "✓",
-  "✔",
-  "✅",
-  "★",
-  "⭐",
-  "♥",
-  "❤️",
-  "ja",
-  "oui",
-  "si",
-];
-const FALSE_SPELLINGS = ["no", "n", "false", "0", "nein", "non"];
-
 /** "archived" is an Owned fragrance that is finished or passed on. */
 export const findStatus = createSpellingLookup<FragranceStatus | "archived">([
   ["owned", ["owned", "own", "have", "i have", "have it", "in collection", "collection"]],
-
-  [
-    "to_test",
-    ["to test", "test", "to try", "try", "to sample", "sampled", "tested", "want to try"],
-  ],
-  ["to_test", ["want to buy", "on wishlist"]],
-  ["archived", ["gave away", "given away", "gifted away"]],
-  ["to_test", ["wishlist", "wish", "want", "i want", "wanted", "to buy", "watch list"]],
-  ["archived", ["archived", "had", "i had", "finished", "used up", "empty", "sold", "swapped"]],
+  ["to_test", ["to test", "test", "tested", "to try", "try", "to sample", "sampled"]],
+  ["to_test", ["want", "i want", "wanted", "want to try", "want to buy", "to buy"]],
+  ["to_test", ["wish", "wishlist", "on wishlist", "watch list"]],
+  ["archived", ["archived", "had", "i had", "finished", "used up", "empty"]],
+  ["archived", ["sold", "swapped", "gave away", "given away"]],
 ]);
 
 export const findBoolean = createSpellingLookup<boolean>([
-  [true, TRUE_SPELLINGS],
-  [false, FALSE_SPELLINGS],
+  [true, ["yes", "y", "true", "1", "ja", "oui", "si"]],
+  [true, ["x", "*", "✓", "✔", "✅", "★", "⭐", "♥", "❤️"]],
+  [false, ["no", "n", "false", "0", "nein", "non"]],
 ]);
 
 /** Also reads the checkboxes of an "Owned" column. */

@@ -6,12 +6,10 @@ import {
 } from "@/lib/decimal";
 
 const CURRENCY_CODES =
-  "usd eur gbp chf cad aud nzd jpy cny inr aed sar sek nok dkk pln czk huf ron brl mxn sgd hkd zar kr zł kč fr ft rs".split(
-    " ",
-  );
+  "usd|eur|gbp|chf|cad|aud|nzd|jpy|cny|inr|aed|sar|sek|nok|dkk|pln|czk|huf|ron|brl|mxn|sgd|hkd|zar|kr|zł|kč|fr|ft|rs";
 
 /** A currency sign with an optional country prefix ("US$"), or a currency code. */
-const CURRENCY_SOURCE = `(?:[a-z]{0,2}\\p{Sc}|(?:${CURRENCY_CODES.join("|")})\\.?)`;
+const CURRENCY_SOURCE = `(?:[a-z]{0,2}\\p{Sc}|(?:${CURRENCY_CODES})\\.?)`;
 const CURRENCY_PATTERN = new RegExp(`^${CURRENCY_SOURCE}|${CURRENCY_SOURCE}$`, "giu");
 
 /** The dash of a whole amount, as in "120,-". */

@@ -50,6 +50,7 @@ export const useFragranceEditor = ({ fragranceId, isNew, values }: FragranceDraf
   const form = useAppForm({
     defaultValues: values,
     validationLogic: revalidateLogic(),
+    // The validator's type must cover every field, and the photo has no rule.
     validators: { onDynamic: schema.and(z.object({ photo: z.custom<PhotoSelection>() })) },
     onSubmit: ({ value }) =>
       saveOnce(() => saveFragrance(fragranceId, schema.parse(value), value.photo), handleSaved),
