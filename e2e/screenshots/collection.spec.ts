@@ -55,6 +55,7 @@ defineScreenshots("photos", async (preview, captureScreenshot) => {
   await preview.pressButton(/^Cedar Dusk,/);
   await preview.pressButton("Edit");
   await preview.chooseFile("Choose photo", "assets/icon.png");
+  await preview.getButton("Remove photo").waitFor();
   await captureScreenshot("photo-editor");
   await preview.pressButton("Save");
   await captureScreenshot("photo-detail");

@@ -84,7 +84,7 @@ export const CollectionScreen = (): ReactNode => {
         bottomPadding={FLOATING_BUTTON_CLEARANCE}
         automaticallyAdjustKeyboardInsets
       />
-      <FloatingButton label="Add fragrance" onPress={() => openEditor()} />
+      {usages.length > 0 && <FloatingButton label="Add fragrance" onPress={() => openEditor()} />}
     </View>
   );
 };

@@ -7,8 +7,8 @@ import { formatCount } from "@/lib/numberFormat";
 
 import { type CollectionOptionsProps, SEGMENT_LABELS, SEGMENTS } from "./collectionOptions";
 
-/** Leaves the action visible above the keyboard while the user searches. */
-const SEARCH_ARTWORK_HEIGHT = 88;
+/** Leaves the action visible below the controls, on a short screen or above the keyboard. */
+const ARTWORK_HEIGHT = 88;
 
 interface EmptySegmentProps extends CollectionOptionsProps {
   onAdd: (name?: string) => void;
@@ -17,7 +17,7 @@ interface EmptySegmentProps extends CollectionOptionsProps {
 const NoSearchMatch = ({ options, getCount, onChange, onAdd }: EmptySegmentProps): ReactNode => {
   const query = options.query.trim();
   const matchingSegment = SEGMENTS.find((segment) => getCount(segment) > 0);
-  const artwork = <Illustration name="noMatch" height={SEARCH_ARTWORK_HEIGHT} />;
+  const artwork = <Illustration name="noMatch" height={ARTWORK_HEIGHT} />;
 
   if (matchingSegment !== undefined) {
     const segmentLabel = SEGMENT_LABELS[matchingSegment];
@@ -68,7 +68,7 @@ export const EmptySegment = (props: EmptySegmentProps): ReactNode => {
   if (options.isFavoritesOnly) {
     return (
       <EmptyState
-        artwork={<Illustration name="favorite" />}
+        artwork={<Illustration name="favorite" height={ARTWORK_HEIGHT} />}
         title="No favorites here"
         message="Tap the heart on a fragrance to keep it close."
       >
@@ -79,7 +79,7 @@ export const EmptySegment = (props: EmptySegmentProps): ReactNode => {
   if (options.segment === "to_test") {
     return (
       <EmptyState
-        artwork={<Illustration name="samples" />}
+        artwork={<Illustration name="samples" height={ARTWORK_HEIGHT} />}
         title="Nothing to test"
         message="Keep the scents you are curious about here, apart from the ones you own."
       >
@@ -89,7 +89,7 @@ export const EmptySegment = (props: EmptySegmentProps): ReactNode => {
   }
   return (
     <EmptyState
-      artwork={<Illustration name="collection" />}
+      artwork={<Illustration name="collection" height={ARTWORK_HEIGHT} />}
       title="Nothing owned yet"
       message="Bottles, decants and samples that you own are listed here."
     >
