@@ -46,7 +46,7 @@ export const parseDateCell = (cell: string, order: DateOrder): LocalDate | undef
 };
 
 /** The order that a column's cells establish, or a cell to ask the user about. */
-type DateOrderDetection = { order: DateOrder } | { order: null; ambiguousCell: string };
+export type DateOrderDetection = { order: DateOrder } | { order: null; ambiguousCell: string };
 
 export const detectDateOrder = (cells: readonly string[]): DateOrderDetection => {
   const requiredOrders = new Set<DateOrder>();

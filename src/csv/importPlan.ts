@@ -11,7 +11,7 @@ import type { LocalDate } from "@/lib/localDate";
 
 import type { ColumnMapping } from "./columnMapping";
 import { type CsvTable, getCell, listColumnCells } from "./csvTable";
-import type { DateOrder } from "./dateCells";
+import { type DateOrder, type DateOrderDetection, detectDateOrder } from "./dateCells";
 import { parseRow, type RowFormat } from "./rowParser";
 import {
   buildSkipNotice,
@@ -58,6 +58,11 @@ const detectRowFormat = (table: CsvTable, options: ImportOptions): RowFormat => 
     sizeUnit: /oz|ounce/i.test(sizeHeader) && !/ml/i.test(sizeHeader) ? "oz" : "ml",
   };
 };
+
+export const detectPurchaseDateOrder = (
+  table: CsvTable,
+  mapping: ColumnMapping,
+): DateOrderDetection => detectDateOrder(listColumnCells(table, mapping.purchaseDate));
 
 export const planImport = (
   table: CsvTable,

@@ -25,7 +25,7 @@ const createCacheDirectory = (files: FileStorage, path: string): TemporaryDirect
 export const createStagingDirectory = ({ files, generateId }: AppServices): TemporaryDirectory =>
   createCacheDirectory(files, `${STAGING_DIRECTORY}/${generateId()}`);
 
-/** Each export gets its own directory, because Android's zip writer appends to an existing file. */
+/** Each export gets its own directory, because Android does not truncate an existing zip file. */
 export const createExportDirectory = ({ files, generateId }: AppServices): TemporaryDirectory =>
   createCacheDirectory(files, `${EXPORT_DIRECTORY}/${Date.now()}-${generateId()}`);
 

@@ -2,9 +2,9 @@ import { useState } from "react";
 
 import { assignColumn, matchColumns } from "@/csv/columnMapping";
 import { type CsvTable, listColumnCells } from "@/csv/csvTable";
-import { DATE_ORDERS, type DateOrder, detectDateOrder, parseDateCell } from "@/csv/dateCells";
+import { DATE_ORDERS, type DateOrder, parseDateCell } from "@/csv/dateCells";
 import { CSV_FIELD_LABELS, CSV_FIELDS, type CsvField } from "@/csv/fields";
-import { type ImportPlan, planImport } from "@/csv/importPlan";
+import { detectPurchaseDateOrder, type ImportPlan, planImport } from "@/csv/importPlan";
 import type { RowNotice } from "@/csv/skippedRows";
 import type { LocalDate } from "@/lib/localDate";
 
@@ -74,7 +74,7 @@ export const useCsvReview = (table: CsvTable): CsvReview => {
   const [selectedOrder, setSelectedOrder] = useState<DateOrder | null>(null);
 
   const columns = listColumns(table);
-  const detection = detectDateOrder(listColumnCells(table, mapping.purchaseDate));
+  const detection = detectPurchaseDateOrder(table, mapping);
   const dateOrder = detection.order ?? selectedOrder;
   const hasNameColumn = mapping.name !== undefined;
 

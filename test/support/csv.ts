@@ -1,7 +1,5 @@
 import { matchColumns } from "@/csv/columnMapping";
-import { listColumnCells } from "@/csv/csvTable";
-import { detectDateOrder } from "@/csv/dateCells";
-import { planImport } from "@/csv/importPlan";
+import { detectPurchaseDateOrder, planImport } from "@/csv/importPlan";
 import type { Fragrance } from "@/domain/model/fragrance";
 
 import { TODAY } from "./builders";
@@ -23,8 +21,7 @@ export const planCsvImport = async (
     throw new Error(`File was rejected: ${file?.reason}`);
   }
   const mapping = matchColumns(file.table);
-  const dateOrder =
-    detectDateOrder(listColumnCells(file.table, mapping.purchaseDate)).order ?? "dayFirst";
+  const dateOrder = detectPurchaseDateOrder(file.table, mapping).order ?? "dayFirst";
   return planImport(file.table, storedFragrances, { mapping, dateOrder, today: TODAY });
 };
 
